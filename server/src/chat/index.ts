@@ -1,0 +1,1 @@
+export { closeConversation, openConversation } from './lifecycle';

@@ -1,0 +1,28 @@
+import type { Store } from '../db/store';
+
+export async function countConnections({ query }: Store, userId: string): Promise<number> {
+  const { count } = await query
+    .selectFrom('connection_edges')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** How many connections the viewer shares with each member. Those who share none are left out. */
+export async function countMutuals(
+  { query, dialect }: Store,
+  viewerId: string,
+  memberIds: readonly string[],
+): Promise<Map<string, number>> {
+  const rows = await query
+    .selectFrom('connection_edges as theirs')
+    .innerJoin('connection_edges as mine', (join) =>
+      join.onRef('mine.otherId', '=', 'theirs.otherId').on('mine.userId', '=', viewerId),
+    )
+    .select((eb) => ['theirs.userId', eb.fn.countAll<number>().as('count')])
+    .where(dialect.among('theirs.userId', memberIds))
+    .groupBy('theirs.userId')
+    .execute();
+  return new Map(rows.map(({ userId, count }) => [userId, count]));
+}

@@ -1,0 +1,3 @@
+export { connectedTo, notBlocked } from './conditions';
+export { countConnections, countMutuals } from './counts';
+export { COOLDOWN } from './rules';

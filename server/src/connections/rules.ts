@@ -1,0 +1,85 @@
+import type { ConnectionAction, ConnectionStatus, Relationship } from '@textile/contract';
+import { DAY, isoTime } from '../adapters/clock';
+import { Refusal } from '../refusal';
+import type { ConnectionRow } from './tables';
+
+// The whole lifecycle, with no database in it:
+//
+//   pending ── accept ──▶ accepted ── remove ──▶ removed
+//      ├────── decline ─▶ declined
+//      └────── withdraw ▶ withdrawn
+
+export const COOLDOWN = 30 * DAY;
+const INVITATIONS_PER_PERSON = 3;
+
+const TRANSITIONS: Record<
+  ConnectionAction,
+  { from: ConnectionStatus; to: ConnectionStatus; by: ('requesterId' | 'addresseeId')[] }
+> = {
+  accept: { from: 'pending', to: 'accepted', by: ['addresseeId'] },
+  decline: { from: 'pending', to: 'declined', by: ['addresseeId'] },
+  withdraw: { from: 'pending', to: 'withdrawn', by: ['requesterId'] },
+  remove: { from: 'accepted', to: 'removed', by: ['requesterId', 'addresseeId'] },
+};
+
+const WHAT_HAPPENED: Record<ConnectionStatus, string> = {
+  pending: 'This invitation has not been accepted',
+  accepted: 'This invitation has already been accepted',
+  declined: 'This invitation was declined',
+  withdrawn: 'This invitation was withdrawn',
+  removed: 'This connection was removed',
+};
+
+export const pairOf = (a: string, b: string): string => (a < b ? `${a}:${b}` : `${b}:${a}`);
+export const isLive = (row: ConnectionRow): boolean => row.status === 'pending' || row.status === 'accepted';
+export const otherSide = (row: ConnectionRow, userId: string): string =>
+  row.requesterId === userId ? row.addresseeId : row.requesterId;
+
+/** The row after the action, or the same row if the actor has already done it. */
+export function applyAction(row: ConnectionRow, action: ConnectionAction, actorId: string, now: number): ConnectionRow {
+  const { from, to, by } = TRANSITIONS[action];
+  if (!by.some((side) => row[side] === actorId)) throw new Refusal('forbidden');
+  if (row.status === to && (row.endedBy ?? actorId) === actorId) return row;
+  if (row.status !== from)
+    throw new Refusal('connection_changed', { status: row.status, message: WHAT_HAPPENED[row.status] });
+  return {
+    ...row,
+    status: to,
+    ...((action === 'accept' || action === 'decline') && { respondedAt: now }),
+    ...(action !== 'accept' && { endedAt: now, endedBy: actorId }),
+  };
+}
+
+/** What blocking does to the pair's live row. */
+export function actionOfBlock(row: ConnectionRow, blockerId: string): ConnectionAction {
+  if (row.status === 'accepted') return 'remove';
+  return row.addresseeId === blockerId ? 'decline' : 'withdraw';
+}
+
+export interface Wait {
+  code: 'invitation_cooldown' | 'invitation_limit';
+  until: number;
+}
+
+/** Why and until when `requesterId` may not invite, given the pair's history. */
+export function waitBeforeInviting(
+  history: readonly ConnectionRow[],
+  requesterId: string,
+  now: number,
+): Wait | undefined {
+  const sent = history.filter((row) => row.requesterId === requesterId).sort((a, b) => b.createdAt - a.createdAt);
+  const declinedAt = Math.max(...sent.map((row) => (row.status === 'declined' ? (row.respondedAt ?? 0) : -Infinity)));
+  const cappedSince = sent[INVITATIONS_PER_PERSON - 1]?.createdAt ?? -Infinity;
+  const until = Math.max(declinedAt, cappedSince) + COOLDOWN;
+  if (now >= until) return undefined;
+  return { code: declinedAt >= cappedSince ? 'invitation_cooldown' : 'invitation_limit', until };
+}
+
+/** Where the viewer stands with the other member, given the pair's history. */
+export function relationshipIn(history: readonly ConnectionRow[], viewerId: string, now: number): Relationship {
+  const live = history.find(isLive);
+  if (live?.conversationId) return { state: 'connected', connectionId: live.id, conversationId: live.conversationId };
+  if (live) return { state: live.requesterId === viewerId ? 'sent' : 'received', connectionId: live.id };
+  const wait = waitBeforeInviting(history, viewerId, now);
+  return wait ? { state: 'none', canInviteAt: isoTime(wait.until) } : { state: 'none' };
+}

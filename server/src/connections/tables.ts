@@ -1,0 +1,24 @@
+import type { ConnectionStatus } from '@textile/contract';
+
+export interface ConnectionRow {
+  id: string;
+  /** Both ids, the same whichever side invited. */
+  pair: string;
+  requesterId: string;
+  addresseeId: string;
+  note: string | null;
+  status: ConnectionStatus;
+  conversationId: string | null;
+  createdAt: number;
+  respondedAt: number | null;
+  endedAt: number | null;
+  endedBy: string | null;
+}
+
+export interface ConnectionTables {
+  /** Every invitation ever sent, and what became of it. */
+  connections: ConnectionRow;
+  /** Each accepted connection, once from each side. */
+  connection_edges: { userId: string; otherId: string; connectionId: string; connectedAt: number };
+  blocks: { blockerId: string; blockedId: string; createdAt: number };
+}

@@ -1,0 +1,3 @@
+import type { MigrationStep } from './tools';
+
+export const opportunities: MigrationStep = ({ run }) => run();

@@ -1,0 +1,3 @@
+import type { MigrationStep } from './tools';
+
+export const newsAndReports: MigrationStep = ({ run }) => run();

@@ -1,0 +1,61 @@
+import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { SECOND } from '../adapters/clock';
+import type { Dialect, Engine } from './store';
+import type { Tables } from './tables';
+
+const dialect: Dialect = {
+  name: 'postgres',
+  textType: sql`text collate "C"`,
+  among: (column, values) => sql`${sql.ref(column)} = any(${values}::text[])`,
+  contains: (column, part) => sql`strpos(${sql.ref(column)}, ${part}) > 0`,
+  rows(columns, rows) {
+    const types = Object.entries(columns).map(([name, kind]) => `"${name}" ${kind === 'text' ? 'text' : 'bigint'}`);
+    return sql`(select * from json_to_recordset(${JSON.stringify(rows)}::json) as given(${sql.raw(types.join(', '))}))`;
+  },
+};
+
+const MAX_PREPARED_STATEMENTS = 1000;
+const LOCK = 'select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) as name';
+
+export function openPostgres(url: string, log: Logger): Engine {
+  // Times and counts are bigint, and all fit in a number.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: 16,
+    connectionTimeoutMillis: 5 * SECOND,
+    options: '-c jit=off',
+  });
+  // An unheard error event would end the process. The query in flight fails by itself.
+  pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  // A named statement is parsed and planned once per connection.
+  const names = new Map<string, string>();
+  function nameOf(text: string, values: unknown[]): string | undefined {
+    if (values.length > 0 && !names.has(text) && names.size < MAX_PREPARED_STATEMENTS)
+      names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    const run = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+      client.query({ name: nameOf(text, values), text, values });
+    return { query: run as unknown as PostgresPoolClient['query'], release: () => client.release() };
+  }
+
+  const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
+  return {
+    query,
+    dialect,
+    atomically: (work) => query.transaction().execute(work),
+    lock: async (tx, lockNames) => void (await tx.executeQuery(CompiledQuery.raw(LOCK, [lockNames]))),
+  };
+}

@@ -1,0 +1,76 @@
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, sql, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Dialect, Engine } from './store';
+import type { Tables } from './tables';
+
+const dialect: Dialect = {
+  name: 'sqlite',
+  textType: sql`text`,
+  among: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  contains: (column, part) => sql`instr(${sql.ref(column)}, ${part}) > 0`,
+  rows(columns, rows) {
+    const picks = Object.keys(columns).map((name) => `value ->> '${name}' as "${name}"`);
+    return sql`(select ${sql.raw(picks.join(', '))} from json_each(${JSON.stringify(rows)}))`;
+  },
+};
+
+interface Job {
+  work(query: Kysely<Tables>): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** Runs the jobs one after another, each in its own savepoint, and answers none until their shared commit is on disk. */
+async function commitTogether(query: Kysely<Tables>, jobs: Job[]): Promise<void> {
+  const answers: (() => void)[] = [];
+  try {
+    await query.transaction().execute(async (tx) => {
+      for (const job of jobs) {
+        await tx.executeQuery(CompiledQuery.raw('savepoint job'));
+        try {
+          const result = await job.work(tx);
+          answers.push(() => job.resolve(result));
+        } catch (error) {
+          await tx.executeQuery(CompiledQuery.raw('rollback to job'));
+          answers.push(() => job.reject(error));
+        }
+        await tx.executeQuery(CompiledQuery.raw('release job'));
+      }
+    });
+    for (const answer of answers) answer();
+  } catch (error) {
+    for (const job of jobs) job.reject(error);
+  }
+}
+
+export function openSqlite(file: string): Engine {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 1000,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  const query = new Kysely<Tables>({
+    dialect: new SqliteDialect({
+      database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
+    }),
+  });
+
+  // Transactions that arrive in one turn of the event loop share one fsync.
+  const waiting: Job[] = [];
+  return {
+    query,
+    dialect,
+    atomically: <T>(work: (query: Kysely<Tables>) => Promise<T>) =>
+      new Promise<T>((resolve, reject) => {
+        if (waiting.push({ work, resolve, reject }) === 1)
+          setImmediate(() => void commitTogether(query, waiting.splice(0)));
+      }),
+    // There is one writer, so a transaction already excludes every other.
+    lock: async () => {},
+  };
+}

@@ -1,0 +1,1 @@
+export type DiscoveryTables = Record<never, never>;

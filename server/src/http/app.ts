@@ -1,0 +1,71 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from '../context';
+import { notFound } from '../refusal';
+import { toRefusal } from '../toRefusal';
+import { createRouter } from './router';
+import { serveWebBuild } from './webBuild';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+async function serveApi(api: FastifyInstance, ctx: Context): Promise<void> {
+  const router = createRouter(api, ctx);
+  for (const feature of ctx.features) feature.routes(router, ctx);
+  api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
+  api.setNotFoundHandler(notFound);
+}
+
+export async function createApp(ctx: Context, webFolder: string | undefined): Promise<FastifyInstance> {
+  function refuse(error: unknown, _request: unknown, reply: FastifyReply): void {
+    const { status, body } = toRefusal(error, ctx.log);
+    void reply.code(status).send(body);
+  }
+
+  // Fastify's own request log stays off: addresses hold what members search for, and signed links.
+  const app = Fastify({ bodyLimit: MAX_BODY_BYTES, frameworkErrors: refuse });
+  app.setErrorHandler(refuse);
+  app.setValidatorCompiler(validatorCompiler);
+  // The tests check every answer against its schema, so a running server need not.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+
+  // Many clients send a JSON content type on calls that have no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      // A server on a mill's own network may well speak plain HTTP.
+      directives: {
+        upgradeInsecureRequests: null,
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+      },
+    },
+  });
+  // Sessions are bearer tokens and never cookies, so another origin gains nothing by calling.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.register(multipart);
+  await app.register(staticFiles, { root: ctx.mediaFiles.folder, serve: false });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Textile Network API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
+  });
+  await app.register((api) => serveApi(api, ctx), { prefix: '/api' });
+
+  if (webFolder) await serveWebBuild(app, webFolder);
+  else app.setNotFoundHandler(notFound);
+  return app;
+}

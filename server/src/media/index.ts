@@ -1,0 +1,2 @@
+export { setAttachments } from './attachments';
+export { openMediaUrl, signedMediaUrl } from './links';

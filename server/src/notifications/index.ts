@@ -1,0 +1,1 @@
+export { markRead, type NewNotification, notify, retract, retractBetween } from './notify';

@@ -1,0 +1,1 @@
+export type OpportunityTables = Record<never, never>;
