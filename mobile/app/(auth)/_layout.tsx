@@ -1,0 +1,18 @@
+import { Redirect } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { PlainStack } from '@/components/shell/PlainStack';
+import { Overlays } from '@/components/ui/Overlays';
+import { useSession } from '@/stores/session';
+
+export default function SignedOutLayout(): ReactNode {
+  const session = useSession((state) => state.session);
+  if (session) return <Redirect href={session.onboarded ? '/' : '/onboarding'} />;
+  return (
+    <>
+      <StatusBar style="auto" />
+      <PlainStack />
+      <Overlays />
+    </>
+  );
+}

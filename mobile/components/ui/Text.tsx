@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { type Tone, usePalette } from '@/theme/usePalette';
+
+const VARIANTS = {
+  title: 'font-heavy text-[30px] leading-[38px]',
+  heading: 'font-heavy text-[20px] leading-[26px]',
+  subheading: 'font-heavy text-[16px] leading-[22px]',
+  name: 'font-strong text-[15px] leading-[21px]',
+  unread: 'font-heavy text-[15px] leading-[21px]',
+  body: 'font-body text-[15px] leading-[22px]',
+  label: 'font-strong text-[13px] leading-[18px]',
+  action: 'font-heavy text-[13px] leading-[18px]',
+  detail: 'font-body text-[13px] leading-[18px]',
+  time: 'font-body text-[11px] leading-[15px]',
+  count: 'font-heavy text-[11px] leading-[15px]',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+/** `className` is for layout: size and weight come from `variant`, and colour from `tone`. */
+export function Text({ variant = 'body', tone = 'ink', className = '', style, ...props }: TextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={`${VARIANTS[variant]} ${className}`}
+      style={[{ color: palette[tone] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function useIncomingCount(): number {
+  return 0;
+}

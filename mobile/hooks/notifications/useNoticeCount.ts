@@ -1,0 +1,3 @@
+export function useNoticeCount(): number {
+  return 0;
+}

@@ -1,0 +1,21 @@
+import { wordProblemsWith } from '@textile/contract';
+import { I18n } from 'i18n-js';
+import { en } from './locales/en';
+
+type KeysOf<T> = {
+  [K in keyof T & string]: T[K] extends string | { one: string; other: string } ? K : `${K}.${KeysOf<T[K]>}`;
+}[keyof T & string];
+
+export type TextKey = KeysOf<typeof en>;
+
+const i18n = new I18n({ en });
+
+// The library's own version expands placeholders and `$` patterns inside values, and values are members' text.
+i18n.interpolate = (_, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder));
+
+export function t(key: TextKey, values?: Record<string, string | number | undefined>): string {
+  return i18n.t(key, values);
+}
+
+wordProblemsWith((key, { limit }) => t(`problems.${key}`, { limit }));

@@ -1,0 +1,6 @@
+import type { AccountBound } from './accountStore';
+import { useDrafts } from './drafts';
+import { useOnboarding } from './onboarding';
+import { useOutbox } from './outbox';
+
+export const accountStores: readonly AccountBound[] = [useOnboarding, useDrafts, useOutbox];

@@ -1,0 +1,3 @@
+import { createAccountStore } from './accountStore';
+
+export const useOutbox = createAccountStore('outbox', {});

@@ -1,0 +1,69 @@
+import type { Account, Session } from '@textile/contract';
+import { Image } from 'expo-image';
+import { create } from 'zustand';
+import { type AccountStorage, openAccountStorage } from '@/services/accountStorage';
+import { secretStorage } from '@/services/secretStorage';
+import { accountStores } from './accountStores';
+import { closeSheet } from './sheet';
+
+const SESSION_KEY = 'session';
+
+interface SessionState {
+  isRestored: boolean;
+  session?: Session;
+  storage?: AccountStorage;
+  /** Why there is no session, if there was one. */
+  ended?: 'expired' | 'signed_out';
+}
+
+export const useSession = create<SessionState>(() => ({ isRestored: false }));
+
+async function open(session: Session): Promise<void> {
+  const storage = openAccountStorage(session.user.id);
+  await Promise.all(accountStores.map((store) => store.open(storage)));
+  useSession.setState({ session, storage, ended: undefined });
+}
+
+async function close(ended: SessionState['ended']): Promise<void> {
+  useSession.getState().storage?.close();
+  useSession.setState({ session: undefined, storage: undefined, ended });
+  for (const store of accountStores) store.close();
+  closeSheet();
+  await secretStorage.removeItem(SESSION_KEY);
+}
+
+export async function restoreSession(): Promise<void> {
+  try {
+    const stored = await secretStorage.getItem(SESSION_KEY);
+    if (stored) await open(JSON.parse(stored) as Session);
+  } finally {
+    useSession.setState({ isRestored: true });
+  }
+}
+
+export async function beginSession(session: Session): Promise<void> {
+  await secretStorage.setItem(SESSION_KEY, JSON.stringify(session));
+  await open(session);
+}
+
+export async function updateAccount(change: Partial<Account>): Promise<void> {
+  const current = useSession.getState().session;
+  if (!current) return;
+  const session = { ...current, ...change };
+  useSession.setState({ session });
+  await secretStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+/** After a 401. What the account stored waits for that same account. */
+export async function expireSession(): Promise<void> {
+  if (useSession.getState().session) await close('expired');
+}
+
+/** After sign-out or deletion. Nothing of the account stays on the device. */
+export async function wipeSession(): Promise<void> {
+  const { session, storage } = useSession.getState();
+  if (!session) return;
+  await close('signed_out');
+  await storage?.wipe();
+  await Promise.all([Image.clearDiskCache(), ...accountStores.map((store) => store.wipeFiles(session.user.id))]);
+}

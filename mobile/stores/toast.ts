@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  kind: 'done' | 'problem';
+}
+
+export const useToastStore = create<{ toast?: Toast }>(() => ({}));
+
+export function showToast(message: string, kind: Toast['kind'] = 'done'): void {
+  useToastStore.setState({ toast: { message, kind } });
+}

@@ -1,0 +1,6 @@
+import { createHash, randomFillSync } from 'node:crypto';
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+export const digestStringAsync = async (algorithm: string, text: string) =>
+  createHash(algorithm.replace('-', '')).update(text).digest('hex');
+export const getRandomValues = (bytes: Uint8Array) => randomFillSync(bytes);
