@@ -1,6 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories cannot use imports */
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+// It keeps the process.nextTick that it finds on loading, and renderRouter loads the routes under fake timers.
+import 'socket.io-client';
 
 // Native modules are faked at their edge. Everything above that is the app's own code.
 jest.mock('@react-native-async-storage/async-storage', () =>
