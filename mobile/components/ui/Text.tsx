@@ -3,17 +3,17 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type Tone, usePalette } from '@/theme/usePalette';
 
 const VARIANTS = {
-  title: 'font-heavy text-[30px] leading-[38px]',
-  heading: 'font-heavy text-[20px] leading-[26px]',
-  subheading: 'font-heavy text-[16px] leading-[22px]',
-  name: 'font-strong text-[15px] leading-[21px]',
-  unread: 'font-heavy text-[15px] leading-[21px]',
+  title: 'font-heavy web:font-bold text-[30px] leading-[38px]',
+  heading: 'font-heavy web:font-bold text-[20px] leading-[26px]',
+  subheading: 'font-heavy web:font-bold text-[16px] leading-[22px]',
+  name: 'font-strong web:font-semibold text-[15px] leading-[21px]',
+  unread: 'font-heavy web:font-bold text-[15px] leading-[21px]',
   body: 'font-body text-[15px] leading-[22px]',
-  label: 'font-strong text-[13px] leading-[18px]',
-  action: 'font-heavy text-[13px] leading-[18px]',
+  label: 'font-strong web:font-semibold text-[13px] leading-[18px]',
+  action: 'font-heavy web:font-bold text-[13px] leading-[18px]',
   detail: 'font-body text-[13px] leading-[18px]',
   time: 'font-body text-[11px] leading-[15px]',
-  count: 'font-heavy text-[11px] leading-[15px]',
+  count: 'font-heavy web:font-bold text-[11px] leading-[15px]',
 };
 
 export interface TextProps extends NativeTextProps {
