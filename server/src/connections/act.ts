@@ -1,17 +1,20 @@
 import type { Connection, ConnectionAction } from '@textile/contract';
+import { sql } from 'kysely';
 import { closeConversation, openConversation } from '../chat';
 import type { Context } from '../context';
-import type { Transaction } from '../db/store';
-import { loadMember } from '../members';
-import { notify, retract } from '../notifications';
+import type { Store, Transaction } from '../db/store';
+import { memberColumns, type MemberRow, presentMember } from '../members';
+import { markRead, notify, retract } from '../notifications';
 import { notFound } from '../refusal';
+import { isBlocked } from './conditions';
 import { presentConnection } from './present';
 import { announceRelationship, loadHistory, pairLock } from './relationships';
-import { applyAction, otherSide } from './rules';
+import { applyAction, relationshipIn } from './rules';
 import type { ConnectionRow } from './tables';
 
-async function connect(ctx: Context, tx: Transaction, row: ConnectionRow, now: number): Promise<string> {
+async function connect(ctx: Context, tx: Transaction, row: ConnectionRow): Promise<string> {
   const { id, requesterId, addresseeId, note } = row;
+  const now = row.respondedAt ?? ctx.clock.now();
   const edge = { connectionId: id, connectedAt: now };
   await tx.query
     .insertInto('connection_edges')
@@ -30,37 +33,41 @@ async function disconnect(tx: Transaction, { requesterId, addresseeId }: Connect
   await closeConversation(tx, requesterId, addresseeId);
 }
 
-/** Applies the action to one row of the pair's history, with all that follows. The caller holds the pair's lock. */
-export async function carryOut(
+/**
+ * Stores the row that the action made, does all that follows from it, and tells both sides.
+ * Returns the pair's new history. The caller holds the pair's lock.
+ */
+export async function record(
   ctx: Context,
   tx: Transaction,
   history: readonly ConnectionRow[],
-  before: ConnectionRow,
-  action: ConnectionAction,
-  actorId: string,
-): Promise<ConnectionRow> {
-  const now = ctx.clock.now();
-  const after = applyAction(before, action, actorId, now);
-  if (after === before) return before;
+  row: ConnectionRow,
+): Promise<ConnectionRow[]> {
+  const { id, requesterId, addresseeId, status, respondedAt, endedAt, endedBy } = row;
+  const invitation = { kind: 'invitation', refId: id } as const;
+  if (status === 'accepted' || status === 'declined') await markRead(ctx, tx, invitation);
+  if (status === 'withdrawn') await retract(ctx, tx, invitation);
+  if (status === 'removed') await disconnect(tx, row);
+  const conversationId = status === 'accepted' ? await connect(ctx, tx, row) : row.conversationId;
 
-  if (action === 'accept') after.conversationId = await connect(ctx, tx, after, now);
-  if (action === 'remove') await disconnect(tx, after);
-  if (action === 'withdraw') await retract(ctx, tx, { kind: 'invitation', refId: after.id });
-
-  const { id, status, conversationId, respondedAt, endedAt, endedBy } = after;
   await tx.query
     .updateTable('connections')
     .set({ status, conversationId, respondedAt, endedAt, endedBy })
     .where('id', '=', id)
     .execute();
-  announceRelationship(
-    ctx,
-    tx,
-    after.requesterId,
-    after.addresseeId,
-    history.map((row) => (row === before ? after : row)),
-  );
-  return after;
+  const updated = history.map((one) => (one.id === id ? { ...row, conversationId } : one));
+  announceRelationship(ctx, tx, requesterId, addresseeId, updated);
+  announceRelationship(ctx, tx, addresseeId, requesterId, updated);
+  return updated;
+}
+
+/** The profile of the connection's other side. An outsider finds none. */
+async function loadOtherSide({ query }: Store, actorId: string, connectionId: string): Promise<MemberRow> {
+  const { rows } = await sql<MemberRow>`
+    select ${sql.join(memberColumns.map(sql.ref))} from connections
+    join profiles on "userId" = case ${actorId} when "requesterId" then "addresseeId" when "addresseeId" then "requesterId" end
+    where connections.id = ${connectionId}`.execute(query);
+  return rows[0] ?? notFound();
 }
 
 export function actOnConnection(
@@ -69,18 +76,19 @@ export function actOnConnection(
   connectionId: string,
   action: ConnectionAction,
 ): Promise<Connection> {
-  return ctx.db.transact(async (tx) => {
-    const sides = await tx.query
-      .selectFrom('connections')
-      .select(['requesterId', 'addresseeId'])
-      .where('id', '=', connectionId)
-      .executeTakeFirst();
-    if (!sides || (sides.requesterId !== actorId && sides.addresseeId !== actorId)) notFound();
+  const rowIn = (history: ConnectionRow[]): ConnectionRow =>
+    history.find(({ id }) => id === connectionId) ?? notFound();
 
-    await tx.lock(pairLock(sides.requesterId, sides.addresseeId));
-    const history = await loadHistory(tx, sides.requesterId, sides.addresseeId);
-    const before = history.find((row) => row.id === connectionId) ?? notFound();
-    const after = await carryOut(ctx, tx, history, before, action, actorId);
-    return presentConnection(after, await loadMember(ctx, tx, actorId, otherSide(after, actorId)));
+  return ctx.db.transact(async (tx) => {
+    const other = await loadOtherSide(tx, actorId, connectionId);
+    await tx.lock(pairLock(actorId, other.userId));
+    let history = await loadHistory(tx, actorId, other.userId);
+    const now = ctx.clock.now();
+
+    const changed = applyAction(rowIn(history), action, actorId, now);
+    if (changed) history = await record(ctx, tx, history, changed);
+    // A block leaves no live row, so only a repeat could carry a profile across one.
+    else if (await isBlocked(tx, actorId, other.userId)) notFound();
+    return presentConnection(rowIn(history), presentMember(ctx, other, relationshipIn(history, actorId, now)));
   });
 }

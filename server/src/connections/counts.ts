@@ -1,3 +1,5 @@
+import type { NetworkCounts } from '@textile/contract';
+import { sql } from 'kysely';
 import type { Store } from '../db/store';
 
 export async function countConnections({ query }: Store, userId: string): Promise<number> {
@@ -7,6 +9,19 @@ export async function countConnections({ query }: Store, userId: string): Promis
     .where('userId', '=', userId)
     .executeTakeFirstOrThrow();
   return count;
+}
+
+export function countNetwork({ query }: Store, userId: string): Promise<NetworkCounts> {
+  const count = sql<number>`count(*)`.as('count');
+  const pending = query.selectFrom('connections').select(count).where('status', '=', 'pending');
+  return query
+    .selectNoFrom([
+      query.selectFrom('connection_edges').select(count).where('userId', '=', userId).as('connections'),
+      pending.where('addresseeId', '=', userId).as('incoming'),
+      pending.where('requesterId', '=', userId).as('sent'),
+    ])
+    .$castTo<NetworkCounts>()
+    .executeTakeFirstOrThrow();
 }
 
 /** How many connections the viewer shares with each member. Those who share none are left out. */

@@ -1,18 +1,37 @@
 import { connectionsApi } from '@textile/contract';
 import type { Feature } from '../feature';
 import { actOnConnection } from './act';
-import { block, unblock } from './blocks';
+import { block, listBlocked, unblock } from './blocks';
+import { countNetwork } from './counts';
+import { listMutuals, loadDetails } from './details';
+import { listInvitations } from './invitations';
 import { invite } from './invite';
+import { listCatchUp, listConnections } from './list';
+import { savePrivateNote } from './privateNotes';
+import { announceDeparture } from './relationships';
 
 export const connections: Feature = {
   routes(api, ctx) {
     api.route(connectionsApi.invite, ({ caller, body }) =>
-      invite(ctx, caller.userId, body.addresseeId, body.note || null),
+      invite(ctx, caller.userId, body.addresseeId, body.note ?? ''),
     );
     for (const action of ['accept', 'decline', 'withdraw', 'remove'] as const) {
       api.route(connectionsApi[action], ({ caller, params }) => actOnConnection(ctx, caller.userId, params.id, action));
     }
+    api.route(connectionsApi.invitations, ({ caller, query }) => listInvitations(ctx, caller.userId, query));
+
+    api.route(connectionsApi.list, ({ caller, query }) => listConnections(ctx, caller.userId, query));
+    api.route(connectionsApi.catchUp, ({ caller }) => listCatchUp(ctx, caller.userId));
+    api.route(connectionsApi.counts, ({ caller }) => countNetwork(ctx.db, caller.userId));
+    api.route(connectionsApi.details, ({ caller, params }) => loadDetails(ctx, caller.userId, params.id));
+    api.route(connectionsApi.mutuals, ({ caller, params, query }) => listMutuals(ctx, caller.userId, params.id, query));
+    api.route(connectionsApi.savePrivateNote, ({ caller, params, body }) =>
+      savePrivateNote(ctx, caller.userId, params.id, body.note),
+    );
+
+    api.route(connectionsApi.blocked, ({ caller, query }) => listBlocked(ctx, caller.userId, query));
     api.route(connectionsApi.block, ({ caller, params }) => block(ctx, caller.userId, params.memberId));
     api.route(connectionsApi.unblock, ({ caller, params }) => unblock(ctx, caller.userId, params.memberId));
   },
+  beforeAccountDeletion: announceDeparture,
 };

@@ -2,7 +2,10 @@ import type { Connection, Member } from '@textile/contract';
 import { isoTime } from '../adapters/clock';
 import type { ConnectionRow } from './tables';
 
-export function presentConnection(row: ConnectionRow, member: Member): Connection {
+export function presentConnection(
+  row: Pick<ConnectionRow, 'id' | 'status' | 'note' | 'createdAt' | 'respondedAt' | 'conversationId'>,
+  member: Member,
+): Connection {
   return {
     id: row.id,
     status: row.status,

@@ -1,7 +1,7 @@
 import type { Relationship } from '@textile/contract';
 import type { Context } from '../context';
 import type { Store, Transaction } from '../db/store';
-import { pairOf, relationshipIn } from './rules';
+import { otherSide, pairOf, relationshipIn } from './rules';
 import type { ConnectionRow } from './tables';
 
 export const pairLock = (a: string, b: string): string => `pair:${pairOf(a, b)}`;
@@ -27,17 +27,28 @@ export async function loadRelationships(
   };
 }
 
-/** Tells each side, after commit, where it now stands with the other. */
+/** Tells everyone connected to the member, or with an invitation open, that nothing is left between them. */
+export async function announceDeparture(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  const live = await tx.query
+    .selectFrom('connections')
+    .select(['requesterId', 'addresseeId'])
+    .where((eb) => eb.or({ requesterId: userId, addresseeId: userId }))
+    .where('status', 'in', ['pending', 'accepted'])
+    .execute();
+  const others = live.map((row) => otherSide(row, userId));
+  tx.afterCommit(() =>
+    ctx.events.emit(others, 'connection:update', { memberId: userId, relationship: { state: 'none' } }),
+  );
+}
+
+/** Tells every device of the viewer, after commit, where they now stand with the member. */
 export function announceRelationship(
   ctx: Context,
   tx: Transaction,
-  a: string,
-  b: string,
+  viewerId: string,
+  memberId: string,
   history: readonly ConnectionRow[],
 ): void {
-  tx.afterCommit(() => {
-    const now = ctx.clock.now();
-    ctx.events.emit([a], 'connection:update', { memberId: b, relationship: relationshipIn(history, a, now) });
-    ctx.events.emit([b], 'connection:update', { memberId: a, relationship: relationshipIn(history, b, now) });
-  });
+  const relationship = relationshipIn(history, viewerId, ctx.clock.now());
+  tx.afterCommit(() => ctx.events.emit([viewerId], 'connection:update', { memberId, relationship }));
 }

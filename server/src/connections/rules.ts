@@ -32,14 +32,21 @@ const WHAT_HAPPENED: Record<ConnectionStatus, string> = {
 
 export const pairOf = (a: string, b: string): string => (a < b ? `${a}:${b}` : `${b}:${a}`);
 export const isLive = (row: ConnectionRow): boolean => row.status === 'pending' || row.status === 'accepted';
-export const otherSide = (row: ConnectionRow, userId: string): string =>
+export const hasBeenConnected = (history: readonly ConnectionRow[]): boolean =>
+  history.some((row) => row.status === 'accepted' || row.status === 'removed');
+export const otherSide = (row: Pick<ConnectionRow, 'requesterId' | 'addresseeId'>, userId: string): string =>
   row.requesterId === userId ? row.addresseeId : row.requesterId;
 
-/** The row after the action, or the same row if the actor has already done it. */
-export function applyAction(row: ConnectionRow, action: ConnectionAction, actorId: string, now: number): ConnectionRow {
+/** The row after the action, or undefined if the actor has already done it. */
+export function applyAction(
+  row: ConnectionRow,
+  action: ConnectionAction,
+  actorId: string,
+  now: number,
+): ConnectionRow | undefined {
   const { from, to, by } = TRANSITIONS[action];
   if (!by.some((side) => row[side] === actorId)) throw new Refusal('forbidden');
-  if (row.status === to && (row.endedBy ?? actorId) === actorId) return row;
+  if (row.status === to && (row.endedBy ?? actorId) === actorId) return undefined;
   if (row.status !== from)
     throw new Refusal('connection_changed', { status: row.status, message: WHAT_HAPPENED[row.status] });
   return {

@@ -20,5 +20,7 @@ export interface ConnectionTables {
   connections: ConnectionRow;
   /** Each accepted connection, once from each side. */
   connection_edges: { userId: string; otherId: string; connectionId: string; connectedAt: number };
+  /** What `userId` wrote about `otherId`. It is apart from the edge so that it outlasts a removal. */
+  private_notes: { userId: string; otherId: string; body: string; bodyKey: string };
   blocks: { blockerId: string; blockedId: string; createdAt: number };
 }

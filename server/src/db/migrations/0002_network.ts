@@ -18,7 +18,7 @@ export const network: MigrationStep = ({ run }) =>
     )`,
     `create unique index one_live_connection_per_pair on connections (pair) where status in ('pending', 'accepted')`,
     `create index connections_by_pair on connections (pair)`,
-    `create index connections_by_requester on connections ("requesterId", "createdAt", id)`,
+    `create index connections_by_requester on connections ("requesterId", "createdAt", id, status)`,
     `create index connections_by_addressee on connections ("addresseeId", status, "createdAt", id)`,
 
     `create table connection_edges (
@@ -29,6 +29,18 @@ export const network: MigrationStep = ({ run }) =>
       primary key ("userId", "otherId")
     )`,
     `create index connection_edges_by_other on connection_edges ("otherId")`,
+    `create index connection_edges_by_age on connection_edges ("userId", "connectedAt", "otherId")`,
+    // Sorting and searching a member's connections reads every name, and this spares it the profiles themselves.
+    `create index profile_name_keys on profiles ("userId", "nameKey")`,
+
+    `create table private_notes (
+      "userId" TEXT not null references users on delete cascade,
+      "otherId" TEXT not null references users on delete cascade,
+      body TEXT not null,
+      "bodyKey" TEXT not null,
+      primary key ("userId", "otherId")
+    )`,
+    `create index private_notes_by_other on private_notes ("otherId")`,
 
     `create table blocks (
       "blockerId" TEXT not null references users on delete cascade,
