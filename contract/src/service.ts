@@ -7,7 +7,7 @@ export const serviceApi = endpoints({
     method: 'GET',
     path: '/health',
     access: 'open',
-    response: z.object({ status: z.literal('ok') }),
+    response: z.object({ status: z.enum(['ok', 'degraded']) }),
   },
   about: {
     summary: 'The contact address of the operator, and the base of shared links',
