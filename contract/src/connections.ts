@@ -45,7 +45,7 @@ export type Invitation = z.output<typeof invitationSchema>;
 
 export const connectionDetailsSchema = z
   .object({
-    connection: keptConnectionSchema.pick({ connectedAt: true, lastInTouchAt: true }).nullable(),
+    connection: keptConnectionSchema.pick({ conversationId: true, connectedAt: true, lastInTouchAt: true }).nullable(),
     invitation: connectionSchema.pick({ id: true, note: true, createdAt: true }).nullable(),
     privateNote: z.string().nullable(),
     canKeepNote: z.boolean().describe('True once the two have been connected'),
@@ -54,6 +54,9 @@ export const connectionDetailsSchema = z
   })
   .meta({ id: 'ConnectionDetails' });
 export type ConnectionDetails = z.output<typeof connectionDetailsSchema>;
+
+export const blockedPersonSchema = personSchema.extend({ blockedAt: timestamp });
+export type BlockedPerson = z.output<typeof blockedPersonSchema>;
 
 export const networkCountsSchema = z.object({ connections: z.int(), incoming: z.int(), sent: z.int() });
 export type NetworkCounts = z.output<typeof networkCountsSchema>;
@@ -133,7 +136,7 @@ export const connectionsApi = endpoints({
     method: 'GET',
     path: '/blocks',
     query: pageQuery,
-    response: pageOf(personSchema.extend({ blockedAt: timestamp })),
+    response: pageOf(blockedPersonSchema),
   },
   block: { summary: 'Block a member', method: 'PUT', path: '/blocks/:memberId', params: memberIdParams },
   unblock: { summary: 'Unblock a member', method: 'DELETE', path: '/blocks/:memberId', params: memberIdParams },

@@ -1,29 +1,45 @@
+import { onlineManager } from '@tanstack/react-query';
+import { MAX_INVITATION_NOTE_LENGTH } from '@textile/contract';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useIsAhead } from '@/hooks/connections/useIsAhead';
 import { type Counterpart, useRelationshipActions } from '@/hooks/connections/useRelationshipActions';
+import { useRelationshipOf } from '@/hooks/connections/useRelationshipOf';
 import { t } from '@/i18n';
 import { closeSheet, openSheet } from '@/stores/sheet';
 import { showToast } from '@/stores/toast';
 import { formatDate } from '@/utils/dates';
-import { InviteForm } from './InviteForm';
+import { NoteForm } from './NoteForm';
 
 /** Where the member stands with another, and the one thing to do about it. `wide` is for profiles and cards. */
 export function RelationshipControl({ member, wide }: { member: Counterpart; wide?: boolean }): ReactNode {
   const actions = useRelationshipActions();
-  // A note that could not be sent is offered again.
-  const [unsentNote, setUnsentNote] = useState('');
-  const { name, relationship } = member;
-  const { state, conversationId, canInviteAt } = relationship;
+  const relationshipOf = useRelationshipOf();
+  const { state, conversationId, canInviteAt } = relationshipOf(member);
+  const mustWait = useIsAhead(canInviteAt);
+  const { id, name } = member;
 
-  async function send(note: string): Promise<void> {
-    closeSheet();
-    setUnsentNote((await actions.invite(member, note)) ? '' : note);
+  function writeInvitation(): void {
+    openSheet(
+      t('connections.inviteTitle', { name }),
+      <NoteForm
+        draftKey={`invitation:${id}`}
+        limit={MAX_INVITATION_NOTE_LENGTH}
+        label={t('connections.note')}
+        placeholder={t('connections.noteExample')}
+        sendLabel={t('connections.sendInvitation')}
+        onSend={(note) => {
+          if (onlineManager.isOnline()) closeSheet();
+          return actions.invite(member, note);
+        }}
+      />,
+    );
   }
 
   if (state === 'self') return null;
-  if (canInviteAt) {
+  if (canInviteAt && mustWait) {
     return (
       <Text
         variant={wide ? 'label' : 'time'}
@@ -40,7 +56,7 @@ export function RelationshipControl({ member, wide }: { member: Counterpart; wid
       label: t('connections.connect'),
       icon: 'person-add-outline',
       kind: wide ? 'filled' : 'outlined',
-      onPress: () => openSheet(t('connections.inviteTitle', { name }), <InviteForm note={unsentNote} onSend={send} />),
+      onPress: writeInvitation,
     },
     sent: {
       label: t('connections.pending'),

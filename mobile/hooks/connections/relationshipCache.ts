@@ -23,5 +23,9 @@ export function showRelationship(client: QueryClient, memberId: string, relation
 }
 
 export function refreshAfterRelationshipChange(client: QueryClient): void {
-  for (const root of AFFECTED_BY_RELATIONSHIPS) void client.invalidateQueries({ queryKey: [root] });
+  for (const root of AFFECTED_BY_RELATIONSHIPS) {
+    const filter = { queryKey: [root] };
+    // Invalidating does not restart a query's first fetch, whose answer may be older than the change.
+    void client.cancelQueries({ ...filter, type: 'active' }).then(() => client.invalidateQueries(filter));
+  }
 }

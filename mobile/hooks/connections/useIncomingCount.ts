@@ -1,3 +1,5 @@
+import { useNetworkCounts } from './useNetworkCounts';
+
 export function useIncomingCount(): number {
-  return 0;
+  return useNetworkCounts().counts?.incoming ?? 0;
 }

@@ -1,21 +1,16 @@
-import { useQueryClient } from '@tanstack/react-query';
-import {
-  type Connection,
-  type ConnectionAction,
-  connectionsApi,
-  connectionStatusSchema,
-  type Member,
-  type Relationship,
-} from '@textile/contract';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type ConnectionAction, connectionsApi, type Relationship } from '@textile/contract';
+import { useAccount } from '@/contexts/AccountScope';
 import { t } from '@/i18n';
 import { call } from '@/services/api/client';
-import { CallFailure, describeFailure } from '@/services/api/failure';
+import { failedWith } from '@/services/api/failure';
 import { confirm } from '@/stores/dialog';
 import { showToast } from '@/stores/toast';
-import { formatDate, formatDateAndTime } from '@/utils/dates';
 import { refreshAfterRelationshipChange, showRelationship } from './relationshipCache';
+import { explainRefusal, relationshipAfterRefusal } from './relationshipRefusals';
+import { CHANGE_KEY, type Counterpart, type RelationshipChange } from './useRelationshipOf';
 
-export type Counterpart = Pick<Member, 'id' | 'name' | 'relationship'>;
+export type { Counterpart };
 
 /** Each shows its result at once, rolls back with the reason if refused, and resolves to whether it happened. */
 export interface RelationshipActions {
@@ -26,73 +21,69 @@ export interface RelationshipActions {
   block(member: Counterpart): Promise<boolean>;
 }
 
-function explain(error: unknown, { name }: Counterpart): string {
-  if (!(error instanceof CallFailure)) return describeFailure(error);
-  const { relationship, canInviteAt, status } = error.details;
-  if (relationship?.state === 'received') return t('connections.invitedYou', { name });
-  if (relationship?.state === 'connected') return t('connections.alreadyConnected', { name });
-  if (status) return t(`connections.changed.${connectionStatusSchema.parse(status)}`);
-  if (!canInviteAt) return describeFailure(error);
-  return error.code === 'invitation_cooldown'
-    ? t('connections.inviteAgainOn', { name, date: formatDate(canInviteAt) })
-    : t('connections.inviteLimitUntil', { date: formatDateAndTime(canInviteAt) });
-}
-
-/** Where a refusal says that the two now stand, if it does. */
-function relationshipAfter(error: unknown): Relationship | undefined {
-  if (!(error instanceof CallFailure)) return undefined;
-  const { relationship, canInviteAt, status } = error.details;
-  if (error.code === 'invitation_cooldown') return { state: 'none', canInviteAt };
-  if (status === 'withdrawn' || status === 'declined' || status === 'removed') return { state: 'none' };
-  return relationship;
+function ask(action: 'remove' | 'block', { name }: Counterpart): Promise<boolean> {
+  return confirm({
+    title: t(`connections.${action}Title`, { name }),
+    message: t(`connections.${action}Help`),
+    confirmLabel: t(`connections.${action}`),
+    destructive: true,
+  });
 }
 
 export function useRelationshipActions(): RelationshipActions {
   const client = useQueryClient();
+  const { transport } = useAccount();
 
-  async function attempt(
-    member: Counterpart,
-    expected: Relationship,
-    send: () => Promise<Connection | void>,
-  ): Promise<boolean> {
-    showRelationship(client, member.id, expected);
-    const outcome = await send().then(
-      (connection) => ({ happened: true, relationship: connection?.member.relationship ?? expected }),
+  function carryOut({ member, expected, send }: RelationshipChange): Promise<void> {
+    const heard: Relationship['state'][] = [];
+    const stopListening = transport.on('connection:update', ({ memberId, relationship }) => {
+      if (memberId === member.id) heard.push(relationship.state);
+    });
+    function settle(relationship: Relationship | undefined): void {
+      stopListening();
+      // Once the socket has said the same, the cache holds that or something newer, which a slow answer must not undo.
+      if (relationship && heard.includes(relationship.state)) return;
+      if (relationship) showRelationship(client, member.id, relationship);
+      refreshAfterRelationshipChange(client);
+    }
+    return send().then(
+      (connection) => settle(connection?.member.relationship ?? expected),
       (error: unknown) => {
-        showToast(explain(error, member), 'problem');
-        return { happened: false, relationship: relationshipAfter(error) ?? member.relationship };
+        settle(relationshipAfterRefusal(error));
+        if (!failedWith(error, 'unauthenticated')) showToast(explainRefusal(error, member.name), 'problem');
+        throw error;
       },
     );
-    showRelationship(client, member.id, outcome.relationship);
-    refreshAfterRelationshipChange(client);
-    return outcome.happened;
   }
+
+  const { mutateAsync } = useMutation({ mutationKey: CHANGE_KEY, mutationFn: carryOut, meta: { quiet: true } });
+  const attempt = (change: RelationshipChange): Promise<boolean> =>
+    mutateAsync(change).then(
+      () => true,
+      () => false,
+    );
 
   async function act(member: Counterpart, action: ConnectionAction): Promise<boolean> {
-    const { connectionId } = member.relationship;
+    const { connectionId: id } = member.relationship;
     // There is no id while the invitation is still on its way.
-    if (!connectionId) return false;
-    const expected: Relationship = action === 'accept' ? { state: 'connected', connectionId } : { state: 'none' };
-    return attempt(member, expected, () => call(connectionsApi[action], { params: { id: connectionId } }));
-  }
-
-  function ask(action: 'remove' | 'block', { name }: Counterpart): Promise<boolean> {
-    return confirm({
-      title: t(`connections.${action}Title`, { name }),
-      message: t(`connections.${action}Help`),
-      confirmLabel: t(`connections.${action}`),
-      destructive: true,
-    });
+    if (!id) return false;
+    const expected: Relationship = action === 'accept' ? { state: 'connected', connectionId: id } : { state: 'none' };
+    return attempt({ member, expected, send: () => call(connectionsApi[action], { params: { id } }) });
   }
 
   return {
     invite: (member, note) =>
-      attempt(member, { state: 'sent' }, () => call(connectionsApi.invite, { body: { addresseeId: member.id, note } })),
+      attempt({
+        member,
+        expected: { state: 'sent' },
+        send: () => call(connectionsApi.invite, { body: { addresseeId: member.id, note } }),
+      }),
     answer: act,
     remove: async (member) => (await ask('remove', member)) && act(member, 'remove'),
     async block(member) {
       const send = (): Promise<void> => call(connectionsApi.block, { params: { memberId: member.id } });
-      if (!(await ask('block', member)) || !(await attempt(member, { state: 'none' }, send))) return false;
+      if (!(await ask('block', member)) || !(await attempt({ member, expected: { state: 'none' }, send })))
+        return false;
       showToast(t('connections.blocked', { name: member.name }));
       // A block reaches into every list.
       void client.invalidateQueries();

@@ -85,7 +85,7 @@ export function actOnConnection(
     let history = await loadHistory(tx, actorId, other.userId);
     const now = ctx.clock.now();
 
-    const changed = applyAction(rowIn(history), action, actorId, now);
+    const changed = applyAction(history, rowIn(history), action, actorId, now);
     if (changed) history = await record(ctx, tx, history, changed);
     // A block leaves no live row, so only a repeat could carry a profile across one.
     else if (await isBlocked(tx, actorId, other.userId)) notFound();

@@ -1,4 +1,4 @@
-import type { Page, PageQuery, Person } from '@textile/contract';
+import type { BlockedPerson, Page, PageQuery } from '@textile/contract';
 import { isoTime } from '../adapters/clock';
 import type { Context } from '../context';
 import { cutPage, pastPosition, readCursor, timeAndId } from '../db/paging';
@@ -24,7 +24,7 @@ export async function block(ctx: Context, blockerId: string, blockedId: string):
 
     const history = await loadHistory(tx, blockerId, blockedId);
     const live = history.find(isLive);
-    const ended = live && applyAction(live, actionOfBlock(live, blockerId), blockerId, now);
+    const ended = live && applyAction(history, live, actionOfBlock(live, blockerId), blockerId, now);
     if (ended) await record(ctx, tx, history, ended);
     else announceRelationship(ctx, tx, blockerId, blockedId, history);
     await retractBetween(ctx, tx, blockerId, blockedId);
@@ -48,7 +48,7 @@ export async function listBlocked(
   ctx: Context,
   blockerId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<Person & { blockedAt: string }>> {
+): Promise<Page<BlockedPerson>> {
   const rows = await ctx.db.query
     .selectFrom('blocks')
     .innerJoin('profiles', 'profiles.userId', 'blockedId')

@@ -61,7 +61,9 @@ async function loadDates(
     .where('conversationId', '=', conversationId)
     .where('userId', '=', viewerId)
     .executeTakeFirst();
-  return thread ? { connectedAt: isoTime(respondedAt), lastInTouchAt: isoTime(thread.lastInTouchAt) } : null;
+  return thread
+    ? { conversationId, connectedAt: isoTime(respondedAt), lastInTouchAt: isoTime(thread.lastInTouchAt) }
+    : null;
 }
 
 export async function loadDetails(ctx: Context, viewerId: string, memberId: string): Promise<ConnectionDetails> {

@@ -37,18 +37,22 @@ export const hasBeenConnected = (history: readonly ConnectionRow[]): boolean =>
 export const otherSide = (row: Pick<ConnectionRow, 'requesterId' | 'addresseeId'>, userId: string): string =>
   row.requesterId === userId ? row.addresseeId : row.requesterId;
 
-/** The row after the action, or undefined if the actor has already done it. */
+/** The row of the pair's history after the action, or undefined if the actor has already done it. */
 export function applyAction(
+  history: readonly ConnectionRow[],
   row: ConnectionRow,
   action: ConnectionAction,
   actorId: string,
   now: number,
 ): ConnectionRow | undefined {
   const { from, to, by } = TRANSITIONS[action];
+  const { status } = row;
   if (!by.some((side) => row[side] === actorId)) throw new Refusal('forbidden');
-  if (row.status === to && (row.endedBy ?? actorId) === actorId) return undefined;
-  if (row.status !== from)
-    throw new Refusal('connection_changed', { status: row.status, message: WHAT_HAPPENED[row.status] });
+  if (status === to && (row.endedBy ?? actorId) === actorId) return undefined;
+  if (status !== from) {
+    const relationship = relationshipIn(history, actorId, now);
+    throw new Refusal('connection_changed', { status, message: WHAT_HAPPENED[status], relationship });
+  }
   return {
     ...row,
     status: to,

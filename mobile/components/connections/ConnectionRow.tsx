@@ -1,0 +1,64 @@
+import type { KeptConnection } from '@textile/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { openMenu } from '@/components/ui/MenuRow';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { useRelationshipActions } from '@/hooks/connections/useRelationshipActions';
+import { t } from '@/i18n';
+import { formatDate } from '@/utils/dates';
+import { Fact } from './Fact';
+import { editPrivateNote } from './PrivateNoteForm';
+
+export function ConnectionRow({ connection }: { connection: KeptConnection }): ReactNode {
+  const { member, conversationId, connectedAt, lastInTouchAt, privateNote } = connection;
+  const actions = useRelationshipActions();
+  const { name } = member;
+  const openThread = (): void => router.push(`/conversation/${conversationId}`);
+
+  function showOptions(): void {
+    openMenu(name, [
+      { icon: 'chatbubble-outline', label: t('connections.message'), onPress: openThread },
+      {
+        icon: 'lock-closed-outline',
+        label: t(privateNote ? 'connections.editPrivateNote' : 'connections.addPrivateNote'),
+        onPress: () => editPrivateNote(member, privateNote),
+      },
+      {
+        icon: 'person-remove-outline',
+        label: t('connections.remove'),
+        destructive: true,
+        onPress: () => actions.remove(member),
+      },
+      { icon: 'ban-outline', label: t('connections.block'), destructive: true, onPress: () => actions.block(member) },
+    ]);
+  }
+
+  return (
+    <View>
+      <PersonRow
+        person={member}
+        detail={[
+          t('connections.since', { date: formatDate(connectedAt) }),
+          t('connections.lastInTouch', { date: formatDate(lastInTouchAt) }),
+        ].join('\n')}
+        trailing={
+          <View className="-ml-2 -mr-2 flex-row">
+            <RoundButton
+              icon="chatbubble-outline"
+              label={t('connections.actionOn', { action: t('connections.message'), name })}
+              onPress={openThread}
+            />
+            <RoundButton icon="ellipsis-horizontal" label={t('network.optionsFor', { name })} onPress={showOptions} />
+          </View>
+        }
+      />
+      {privateNote ? (
+        <View className="-mt-1.5 pb-3 pl-20 pr-4">
+          <Fact icon="lock-closed-outline" text={privateNote} lines={2} />
+        </View>
+      ) : null}
+    </View>
+  );
+}
