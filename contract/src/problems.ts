@@ -16,6 +16,7 @@ export const problemText = {
   date: 'Enter a date as YYYY-MM-DD',
   skill_too_long: 'A skill has at most %{limit} characters',
   too_many_skills: 'Up to %{limit} skills',
+  too_many_images: 'Up to %{limit} images',
 } as const;
 
 export type Problem = keyof typeof problemText;

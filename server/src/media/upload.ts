@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { IMAGE_LONG_EDGE } from '@textile/contract';
 import sharp from 'sharp';
 import type { Context } from '../context';
-import { Refusal } from '../refusal';
+import { memberLock } from '../db/store';
+import { notFound, Refusal } from '../refusal';
 
 const MAX_MEGAPIXELS = 64;
 
@@ -35,10 +36,19 @@ export async function storeUpload(ctx: Context, ownerId: string, upload: Buffer)
   const { content, extension } = await cleanImage(upload);
   const name = `${randomBytes(24).toString('base64url')}.${extension}`;
   // The row comes first, so that a crash leaves no file that the sweep does not know of.
-  await ctx.db.query
-    .insertInto('media')
-    .values({ name, ownerId, subjectId: null, needsSignature: 1, createdAt: ctx.clock.now() })
-    .execute();
+  await ctx.db.transact(async (tx) => {
+    await tx.lock(memberLock(ownerId));
+    await tx.query
+      .insertInto('media')
+      .values({ name, ownerId, subjectId: null, needsSignature: 1, createdAt: ctx.clock.now() })
+      .execute();
+  });
   await ctx.mediaFiles.save(name, content);
+
+  // An account deleted while the file was being written found no file to remove.
+  if (!(await ctx.db.query.selectFrom('media').select('name').where('name', '=', name).executeTakeFirst())) {
+    await ctx.mediaFiles.remove([name]);
+    notFound();
+  }
   return name;
 }
