@@ -17,11 +17,10 @@ export const media: Feature = {
       const part = await request.file({ limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 10, fieldSize: 1000 } });
       if (part?.fieldname !== 'file')
         throw new Refusal('invalid', { field: 'file', message: 'Send the image as the field "file"' });
-      const upload = await part.toBuffer().catch(() => {
-        throw part.file.truncated
-          ? new Refusal('too_large', { message: 'An image may be up to 10 MB' })
-          : new Refusal('invalid');
-      });
+      // `toBuffer` throws for some files that were cut off at the limit, but not where the cut fell between two chunks.
+      const upload = await part.toBuffer().catch(() => undefined);
+      if (part.file.truncated) throw new Refusal('too_large', { message: 'An image may be up to 10 MB' });
+      if (!upload) throw new Refusal('invalid');
       return { url: signedMediaUrl(ctx, await storeUpload(ctx, caller.userId, upload)) };
     });
 
