@@ -5,6 +5,8 @@ import type { Notice } from './notifications';
 export interface ServerEvents {
   'message:new': (message: Message) => void;
   'unread:update': (update: UnreadUpdate) => void;
+  /** The other side deleted their account, and the conversation went with it. */
+  'conversation:gone': (gone: { conversationId: string }) => void;
   'connection:update': (update: { memberId: string; relationship: Relationship }) => void;
   'notification:new': (notice: Notice) => void;
   /** Some of the member's notifications were read or taken back. */

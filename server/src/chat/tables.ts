@@ -1,6 +1,17 @@
 import type { Flag } from '../db/store';
 
+export interface MessageRow {
+  conversationId: string;
+  seq: number;
+  id: string;
+  senderId: string;
+  clientId: string;
+  body: string;
+  createdAt: number;
+}
+
 export interface ChatTables {
+  messages: MessageRow;
   conversations: {
     id: string;
     lowId: string;
@@ -16,6 +27,7 @@ export interface ChatTables {
     userId: string;
     otherId: string;
     readSeq: number;
+    /** The other side's messages past `readSeq`. */
     unreadCount: number;
     /** The last message, else the acceptance. */
     lastInTouchAt: number;

@@ -23,4 +23,16 @@ export const chat: MigrationStep = ({ run }) =>
       primary key ("conversationId", "userId")
     )`,
     `create index conversation_members_by_recency on conversation_members ("userId", "lastInTouchAt", "conversationId")`,
+    `create index conversation_members_with_unread on conversation_members ("userId", "unreadCount") where "unreadCount" > 0`,
+    `create table messages (
+      "conversationId" TEXT not null references conversations on delete cascade,
+      seq bigint not null,
+      id TEXT not null,
+      "senderId" TEXT not null,
+      "clientId" TEXT not null,
+      body TEXT not null,
+      "createdAt" bigint not null,
+      primary key ("conversationId", seq),
+      unique ("senderId", "clientId")
+    )`,
   );

@@ -1,0 +1,25 @@
+import { lockingRows } from '../db/rowLocks';
+import type { Transaction } from '../db/store';
+import type { ChatTables } from './tables';
+
+export type LockedConversation = Pick<ChatTables['conversations'], 'id' | 'lowId' | 'highId' | 'readOnly' | 'lastSeq'>;
+
+/**
+ * Whatever changes a conversation holds its row first: sending, reading, closing, reopening and deleting.
+ * Taking the rows in the order of their ids keeps two batches from waiting on each other.
+ */
+export function lockConversations(tx: Transaction, ids: readonly string[]): Promise<LockedConversation[]> {
+  return tx.query
+    .selectFrom('conversations')
+    .select(['id', 'lowId', 'highId', 'readOnly', 'lastSeq'])
+    .where(tx.dialect.among('id', ids))
+    .orderBy('id')
+    .modifyEnd(lockingRows(tx.dialect))
+    .execute();
+}
+
+/** The other member, or undefined if `userId` is not one of the two. */
+export function counterpartIn({ lowId, highId }: LockedConversation, userId: string): string | undefined {
+  if (userId === lowId) return highId;
+  return userId === highId ? lowId : undefined;
+}
