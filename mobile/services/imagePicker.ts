@@ -16,14 +16,17 @@ async function toUploadableJpeg(asset: ImagePickerAsset): Promise<string> {
 
 /**
  * Lets the member choose photos, and returns them as JPEG files within the long edge. A toast explains any that is
- * refused. A browser's file dialog ignores `limit`, so the caller checks the count too.
+ * refused. A browser's file dialog ignores `limit`, so the caller checks the count too. `onChosen` marks the start of
+ * the resizing, which can take seconds.
  */
-export async function pickImages(limit: number): Promise<string[]> {
+export async function pickImages(limit: number, onChosen?: () => void): Promise<string[]> {
   const picked = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
+    orderedSelection: true,
   }).catch(() => showToast(t('common.notAnImage'), 'problem'));
+  onChosen?.();
   const uris: string[] = [];
   for (const asset of picked?.assets ?? []) {
     if ((asset.fileSize ?? 0) > MAX_IMAGE_BYTES) showToast(t('common.imageTooLarge'), 'problem');
