@@ -23,7 +23,7 @@ function DeskCard({ item }: { item: NewsItem }): ReactNode {
   });
   return (
     <Card>
-      <Tags labels={[status, ...item.niches.map(nicheLabel)]} highlighted={[status]} />
+      <Tags labels={[status, ...item.niches.map(nicheLabel)]} highlighted={isPublished ? [status] : []} />
       <View className="gap-1">
         <Text variant="subheading">{item.headline}</Text>
         <Dateline item={item} />

@@ -18,9 +18,14 @@ export function NewsImage({ url, label = '' }: { url: string; label?: string }):
 
 export function Dateline({ item: { sourceName, region, publishedAt, createdAt } }: { item: NewsItem }): ReactNode {
   return (
-    <Text variant="label" tone="muted" className="text-left">
-      {t('news.dateline', { sourceName, region, date: formatDate(publishedAt ?? createdAt) })}
-    </Text>
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      <Text variant="label" tone="accent" className="shrink">
+        {sourceName}
+      </Text>
+      <Text variant="detail" tone="muted" className="shrink">
+        {t('news.dateline', { region, date: formatDate(publishedAt ?? createdAt) })}
+      </Text>
+    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import { newsApi, type NewsItem, type Niche, type Page } from '@textile/contract
 import { useEffect } from 'react';
 import { itemsOf, type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { call } from '@/services/api/client';
+import { failedWith } from '@/services/api/failure';
 import { readSavedNews, SAVED_NEWS_COUNT, saveNews } from '@/services/savedNews';
 import { useSession } from '@/stores/session';
 
@@ -50,7 +51,8 @@ export function useNewsList(niche: Niche | undefined): PagedQuery<NewsItem> {
 
 /** One item. Lists carry the full text, so it shows at once, and offline too. */
 export function useNewsItem(id: string): UseQueryResult<NewsItem> {
-  const listed = useQueryClient()
+  const client = useQueryClient();
+  const listed = client
     .getQueriesData<InfiniteData<Page<NewsItem>>>({ queryKey: LISTS })
     .flatMap(([, data]) => itemsOf(data))
     .find((item) => item.id === id);
@@ -59,6 +61,11 @@ export function useNewsItem(id: string): UseQueryResult<NewsItem> {
     queryFn: ({ signal }) => call(newsApi.get, { params: { id } }, { signal }),
     gcTime: 0,
   });
+  const isWithdrawn = failedWith(query.error, 'not_found');
+  useEffect(() => {
+    if (isWithdrawn) void client.invalidateQueries({ queryKey: LISTS });
+  }, [client, isWithdrawn]);
+
   const saved = useSavedNews(!listed && !query.data)?.find((item) => item.id === id);
   return { ...query, data: query.data ?? listed ?? saved } as UseQueryResult<NewsItem>;
 }
