@@ -19,7 +19,7 @@ export const newPassword = typedPassword.refine(
 // The zeros of the digit sets that phone keypads offer: Arabic, Persian, the Indic scripts, Thai and Myanmar.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0x1040];
 
-function plainDigits(typed: string): string {
+export function plainDigits(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/[\s-]/g, '')
@@ -94,6 +94,12 @@ export const accountsApi = endpoints({
     path: '/auth/password',
     access: 'account',
     body: z.object({ currentPassword: typedPassword.optional(), newPassword }),
+  },
+  deleteAccount: {
+    summary: 'Delete the account, with everything that it made or uploaded',
+    method: 'DELETE',
+    path: '/account',
+    access: 'account',
   },
   current: {
     summary: 'The signed-in account',

@@ -10,6 +10,8 @@ export const problemText = {
   unreadable: 'This holds a character that cannot be stored',
   email: 'Enter an e-mail address, such as name@mill.example',
   code: 'Enter the six digits from the e-mail',
+  phone: 'Enter a phone number, such as +351 252 000 000',
+  ends_before_start: 'The end cannot be before the start',
   country: 'Choose a country',
   choice: 'Choose one of the options',
   link: 'Enter a link that starts with http:// or https://',

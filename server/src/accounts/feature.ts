@@ -1,6 +1,7 @@
 import { accountsApi } from '@textile/contract';
 import type { Feature } from '../feature';
 import { clearOldCodes, mailCode } from './codes';
+import { deleteAccount } from './deletion';
 import { changePassword, needsCurrentPassword } from './passwords';
 import { presentAccount } from './roles';
 import { endSessions } from './sessions';
@@ -16,6 +17,7 @@ export const accounts: Feature = {
       ctx.db.transact((tx) => endSessions(ctx, tx, { sessionId })),
     );
     api.route(accountsApi.changePassword, ({ caller, body }) => changePassword(ctx, caller, body));
+    api.route(accountsApi.deleteAccount, ({ caller }) => deleteAccount(ctx, caller));
     api.route(accountsApi.current, async ({ caller }) => ({
       ...presentAccount(ctx.config, caller),
       needsCurrentPassword: await needsCurrentPassword(ctx, caller),

@@ -1,3 +1,4 @@
+import type { NotificationKind } from '@textile/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
@@ -7,7 +8,9 @@ import { presentNotification } from './present';
 import type { NotificationRow } from './tables';
 
 export type NewNotification = Pick<NotificationRow, 'userId' | 'kind' | 'refId' | 'actorId'>;
-type Subject = Pick<NewNotification, 'kind' | 'refId'> & Partial<NewNotification>;
+/** The notifications about a subject, to a member or from a member. Further columns narrow the choice. */
+type Choice = ({ kind: NotificationKind; refId: string } | { userId: string } | { actorId: string }) &
+  Partial<NewNotification & { id: string }>;
 
 /**
  * Stores the notifications in one statement and emits them after commit. It leaves out one's own acts, muted kinds
@@ -46,32 +49,27 @@ export async function notify(ctx: Context, tx: Transaction, wanted: readonly New
 }
 
 function announceChange(ctx: Context, tx: Transaction, changed: { userId: string }[]): void {
-  tx.afterCommit(() =>
-    ctx.events.emit(
-      changed.map(({ userId }) => userId),
-      'notification:update',
-    ),
-  );
+  tx.afterCommit(() => ctx.events.emit([...new Set(changed.map(({ userId }) => userId))], 'notification:update'));
 }
 
-export async function markRead(ctx: Context, tx: Transaction, subject: Subject): Promise<void> {
+export async function markRead(ctx: Context, tx: Transaction, choice: Choice): Promise<void> {
   const changed = await tx.query
     .updateTable('notifications')
     .set({ read: 1 })
-    .where((eb) => eb.and({ ...subject, read: 0 }))
+    .where((eb) => eb.and({ ...choice, read: 0 }))
     .returning('userId')
     .execute();
   announceChange(ctx, tx, changed);
 }
 
-/** Takes back the notifications about a subject. */
-export async function retract(ctx: Context, tx: Transaction, subject: Subject): Promise<void> {
+/** Takes the notifications back. */
+export async function retract(ctx: Context, tx: Transaction, choice: Choice): Promise<void> {
   announceChange(
     ctx,
     tx,
     await tx.query
       .deleteFrom('notifications')
-      .where((eb) => eb.and(subject))
+      .where((eb) => eb.and(choice))
       .returning('userId')
       .execute(),
   );

@@ -1,0 +1,1 @@
+export { loadProfileSnapshot } from './load';
