@@ -2,11 +2,12 @@ import { plainLatin } from './plainLatin';
 
 // Changing what these functions return changes stored keys, and so needs a migration.
 
-const INVISIBLE = /[®™©\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
-const APOSTROPHES = /[‘’‛ʼʻʹ´`′＇｀]/g;
+const INVISIBLE = /[®™©℠\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
+const APOSTROPHES = /[‘’‛ʼʻʽʾʿʹꞌꞋ´`′＇｀]/g;
 // A mark after an ASCII letter is an accent. Marks in other scripts tell words apart, and stay.
 const LATIN_ACCENTS = /([a-z])[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff]+/g;
-const SEPARATORS = /[\s.。·・\-\u2010-\u2015\u2212]+/g;
+const SEPARATORS = /[\s.。·・\-\u058a\u05be\u2010-\u2015\u2212]+/g;
+const DIGIT = /\p{Nd}/u;
 
 /** British spellings, and the American ones that they are matched as. They apply inside words too. */
 const SPELLINGS: Record<string, string> = {
@@ -16,6 +17,7 @@ const SPELLINGS: Record<string, string> = {
   woollen: 'woolen',
   mould: 'mold',
   metre: 'meter',
+  centred: 'centered',
   centre: 'center',
   litre: 'liter',
   lustre: 'luster',
@@ -26,6 +28,13 @@ const SPELLINGS: Record<string, string> = {
   sulph: 'sulf',
   modelling: 'modeling',
   labelling: 'labeling',
+  levelling: 'leveling',
+  traveller: 'traveler',
+  selvedge: 'selvage',
+  tyre: 'tire',
+  programme: 'program',
+  defence: 'defense',
+  fulfilment: 'fulfillment',
   jewellery: 'jewelry',
   catalogue: 'catalog',
   pyjama: 'pajama',
@@ -45,15 +54,25 @@ const SPELLINGS: Record<string, string> = {
   visualis: 'visualiz',
   polymeris: 'polymeriz',
   stabilis: 'stabiliz',
+  analys: 'analyz',
+  oxidis: 'oxidiz',
+  cationis: 'cationiz',
+  plasticis: 'plasticiz',
+  sterilis: 'steriliz',
+  utilis: 'utiliz',
+  characteris: 'characteriz',
+  functionalis: 'functionaliz',
   neutralis: 'neutraliz',
 };
 const BRITISH = new RegExp(Object.keys(SPELLINGS).join('|'), 'g');
 
+// Apostrophes go twice: decomposing breaks ´ apart, and brings one out of ŉ.
 function foldLetters(text: string): string {
   return text
     .replace(INVISIBLE, '')
     .replace(APOSTROPHES, "'")
     .normalize('NFKD')
+    .replace(APOSTROPHES, "'")
     .toLowerCase()
     .replace(/[^ -~]/g, (letter) => plainLatin[letter] ?? (letter === 'ς' ? 'σ' : letter))
     .replace(LATIN_ACCENTS, '$1')
@@ -64,7 +83,7 @@ function foldLetters(text: string): string {
 /** Puts `joiner` in place of spaces, hyphens and dots, except between digits: AQL 2.5 is not AQL 25. */
 function replaceSeparators(text: string, joiner: string): string {
   return text.replace(SEPARATORS, (run, at: number) => {
-    const betweenDigits = /\d/.test(text.charAt(at - 1)) && /\d/.test(text.charAt(at + run.length));
+    const betweenDigits = DIGIT.test(text.charAt(at - 1)) && DIGIT.test(text.charAt(at + run.length));
     if (!betweenDigits) return joiner;
     return run.includes('.') ? '.' : '-';
   });

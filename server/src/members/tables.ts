@@ -18,8 +18,13 @@ export interface MemberTables {
     /** Null while the member does not want to be found through contacts. */
     contactEmailHash: string | null;
     hidden: Generated<Flag>;
+    /** When the account was made. */
     joinedAt: number;
     updatedAt: number;
+    /** The number of the last save of the name, headline, country, niche and skills. */
+    revision: Generated<number>;
   };
+  /** One row, from the first save on: the highest revision given out. */
+  profile_revision: { id: 1; latest: number };
   member_skills: { userId: string; skillKey: string; niche: Niche };
 }

@@ -55,8 +55,11 @@ export const core: MigrationStep = ({ run }) =>
       "contactEmailHash" TEXT,
       hidden integer not null default 0,
       "joinedAt" bigint not null,
-      "updatedAt" bigint not null
+      "updatedAt" bigint not null,
+      revision bigint not null default 0
     )`,
+    `create index profiles_by_revision on profiles (revision, "userId")`,
+    `create table profile_revision (id integer primary key check (id = 1), latest bigint not null)`,
     `create table member_skills (
       "userId" TEXT not null references profiles on delete cascade,
       "skillKey" TEXT not null,
