@@ -1,0 +1,1 @@
+export { listingSkillRows, newListingRow } from './rows';
