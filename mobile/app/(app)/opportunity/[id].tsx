@@ -1,3 +1,0 @@
-export default function Unbuilt(): null {
-  return null;
-}
