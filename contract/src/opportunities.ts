@@ -85,7 +85,7 @@ export type Opportunity = z.output<typeof opportunitySchema>;
 /** A filter that is sent empty, as in `?kind=&country=`, is off. */
 function filter<Schema extends z.ZodType>(
   schema: Schema,
-): z.ZodOptional<z.ZodUnion<[Schema, z.ZodType<undefined, ''>]>> {
+): z.ZodOptional<z.ZodUnion<readonly [Schema, z.ZodType<undefined, ''>]>> {
   return z.union([schema, z.literal('').transform(() => undefined) as z.ZodType<undefined, ''>]).optional();
 }
 
