@@ -6,7 +6,7 @@ const tests = ['**/test/**', 'e2e/**'];
 const nodeGlobals = Object.fromEntries(['Buffer', 'URL', '__dirname'].map((name) => [name, 'readonly']));
 
 export default defineConfig([
-  globalIgnores(['**/dist', 'data*', 'mobile/{.expo,android,ios}', 'mobile/expo-env.d.ts', 'test-results']),
+  globalIgnores(['**/dist', 'data{,-demo*}', 'mobile/{.expo,android,ios}', 'mobile/expo-env.d.ts', 'test-results']),
   expo,
   {
     settings: { react: { version: '19' } },
