@@ -2,11 +2,12 @@ import type { Connection, ConnectionAction } from '@textile/contract';
 import { sql } from 'kysely';
 import { closeConversation, openConversation } from '../chat';
 import type { Context } from '../context';
-import type { Store, Transaction } from '../db/store';
+import { memberLock, type Store, type Transaction } from '../db/store';
 import { memberColumns, type MemberRow, presentMember } from '../members';
 import { markRead, notify, retract } from '../notifications';
 import { notFound } from '../refusal';
 import { isBlocked } from './conditions';
+import { addEdges, removeEdges } from './edges';
 import { presentConnection } from './present';
 import { announceRelationship, loadHistory, pairLock } from './relationships';
 import { applyAction, relationshipIn } from './rules';
@@ -15,22 +16,14 @@ import type { ConnectionRow } from './tables';
 async function connect(ctx: Context, tx: Transaction, row: ConnectionRow): Promise<string> {
   const { id, requesterId, addresseeId, note } = row;
   const now = row.respondedAt ?? ctx.clock.now();
-  const edge = { connectionId: id, connectedAt: now };
-  await tx.query
-    .insertInto('connection_edges')
-    .values([
-      { ...edge, userId: requesterId, otherId: addresseeId },
-      { ...edge, userId: addresseeId, otherId: requesterId },
-    ])
-    .execute();
+  await addEdges(tx, row, now);
   await notify(ctx, tx, [{ userId: requesterId, kind: 'acceptance', refId: id, actorId: addresseeId }]);
   return openConversation(tx, { requesterId, addresseeId, note, now });
 }
 
-async function disconnect(tx: Transaction, { requesterId, addresseeId }: ConnectionRow): Promise<void> {
-  const both = [requesterId, addresseeId];
-  await tx.query.deleteFrom('connection_edges').where('userId', 'in', both).where('otherId', 'in', both).execute();
-  await closeConversation(tx, requesterId, addresseeId);
+async function disconnect(tx: Transaction, row: ConnectionRow): Promise<void> {
+  await removeEdges(tx, row);
+  await closeConversation(tx, row.requesterId, row.addresseeId);
 }
 
 /**
@@ -81,7 +74,8 @@ export function actOnConnection(
 
   return ctx.db.transact(async (tx) => {
     const other = await loadOtherSide(tx, actorId, connectionId);
-    await tx.lock(pairLock(actorId, other.userId));
+    const memberLocks = action === 'accept' ? [actorId, other.userId].sort().map(memberLock) : [];
+    await tx.lock(...memberLocks, pairLock(actorId, other.userId));
     let history = await loadHistory(tx, actorId, other.userId);
     const now = ctx.clock.now();
 

@@ -6,6 +6,18 @@ export function connectedTo(userId: string, column: string): Expression<SqlBool>
   return sql`exists (select 1 from connection_edges as edge where edge."userId" = ${userId} and edge."otherId" = ${sql.ref(column)})`;
 }
 
+/**
+ * `connectedTo` for testing many rows: it reads the member's edges, those that pass `filter`, once into a set.
+ * `is true` keeps PostgreSQL from making a join of it, whose plan suits the average member and is quadratic for a large one.
+ */
+export function amongConnectionsOf(
+  userId: string,
+  column: string,
+  filter: Expression<SqlBool> = sql`true`,
+): Expression<SqlBool> {
+  return sql`(${sql.ref(column)} in (select "otherId" from connection_edges where "userId" = ${userId} and ${filter})) is true`;
+}
+
 /** True where neither `userId` nor the member in `column` has blocked the other. */
 export function notBlocked(userId: string, column: string): Expression<SqlBool> {
   return sql`${sql.ref(column)} not in (select "blockedId" from blocks where "blockerId" = ${userId} union all select "blockerId" from blocks where "blockedId" = ${userId})`;

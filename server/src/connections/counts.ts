@@ -1,6 +1,7 @@
 import type { NetworkCounts } from '@textile/contract';
 import { sql } from 'kysely';
 import type { Store } from '../db/store';
+import { amongConnectionsOf } from './conditions';
 
 export async function countConnections({ query }: Store, userId: string): Promise<number> {
   const { count } = await query
@@ -32,11 +33,9 @@ export async function countMutuals(
 ): Promise<Map<string, number>> {
   const rows = await query
     .selectFrom('connection_edges as theirs')
-    .innerJoin('connection_edges as mine', (join) =>
-      join.onRef('mine.otherId', '=', 'theirs.otherId').on('mine.userId', '=', viewerId),
-    )
     .select((eb) => ['theirs.userId', eb.fn.countAll<number>().as('count')])
     .where(dialect.among('theirs.userId', memberIds))
+    .where(amongConnectionsOf(viewerId, 'theirs.otherId'))
     .groupBy('theirs.userId')
     .execute();
   return new Map(rows.map(({ userId, count }) => [userId, count]));

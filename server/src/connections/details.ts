@@ -5,7 +5,7 @@ import { cutPage, pastPosition, readCursor, textAndId } from '../db/paging';
 import type { Store } from '../db/store';
 import { canSeeMember, memberColumns, type MemberRow, presentMembers, presentPerson } from '../members';
 import { notFound } from '../refusal';
-import { connectedTo } from './conditions';
+import { amongConnectionsOf } from './conditions';
 import { countMutuals } from './counts';
 import { loadPrivateNote } from './privateNotes';
 import { loadHistory } from './relationships';
@@ -29,7 +29,7 @@ async function loadMutuals(
     .innerJoin('profiles', 'profiles.userId', 'theirs.otherId')
     .select([...memberColumns, 'nameKey'])
     .where('theirs.userId', '=', memberId)
-    .where(connectedTo(viewerId, 'theirs.otherId'))
+    .where(amongConnectionsOf(viewerId, 'theirs.otherId'))
     .where(pastPosition(['nameKey', 'profiles.userId'], 'asc', readCursor(cursor, textAndId)))
     .orderBy('nameKey')
     .orderBy('profiles.userId')

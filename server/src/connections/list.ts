@@ -1,44 +1,28 @@
 import { type ConnectionSort, type KeptConnection, type Page, type PageQuery, searchWords } from '@textile/contract';
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import type { z } from 'zod';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import { DAY, isoTime } from '../adapters/clock';
 import type { Context } from '../context';
 import { cutPage, pastPosition, readCursor, textAndId, timeAndId } from '../db/paging';
-import type { Dialect } from '../db/store';
+import type { Store } from '../db/store';
 import { memberColumns, presentMember } from '../members';
+import { amongConnectionsOf } from './conditions';
 import { presentConnection } from './present';
-import { relationshipIn } from './rules';
+import { pairOf, relationshipIn } from './rules';
 
 const CATCH_UP_AFTER = 60 * DAY;
 const CATCH_UP_SIZE = 5;
 
-interface Sort {
-  /** A sort key, then a column that breaks ties. */
-  columns: readonly [string, string];
-  direction: 'asc' | 'desc';
-  cursor: z.ZodType<[string | number, string]>;
-  /** Brings in the columns, where the edge lacks them. */
-  join?: RawBuilder<unknown>;
-}
-
-const WITH_NAME = sql`join profiles as named on named."userId" = edge."otherId"`;
-const WITH_THREAD = sql`join conversation_members as thread on thread."userId" = edge."userId" and thread."otherId" = edge."otherId"`;
-
-const SORTS: Record<ConnectionSort, Sort> = {
-  newest: { columns: ['edge.connectedAt', 'edge.otherId'], direction: 'desc', cursor: timeAndId },
-  name: { columns: ['named.nameKey', 'edge.otherId'], direction: 'asc', cursor: textAndId, join: WITH_NAME },
+/** Each sort walks one index: the member's id, a sort key, and a column that breaks ties. */
+const SORTS = {
+  newest: { table: 'connection_edges', columns: ['connectedAt', 'otherId'], direction: 'desc', shape: timeAndId },
+  name: { table: 'connection_edges', columns: ['otherNameKey', 'otherId'], direction: 'asc', shape: textAndId },
   out_of_touch: {
-    columns: ['thread.lastInTouchAt', 'thread.conversationId'],
+    table: 'conversation_members',
+    columns: ['lastInTouchAt', 'conversationId'],
     direction: 'asc',
-    cursor: timeAndId,
-    join: WITH_THREAD,
+    shape: timeAndId,
   },
-};
-
-function inNameOrNote(dialect: Dialect, userId: string, word: string): Expression<SqlBool> {
-  const noted = sql`select "otherId" from private_notes where "userId" = ${userId} and ${dialect.contains('bodyKey', word)}`;
-  return sql`(${dialect.contains('named.nameKey', word)} or edge."otherId" in (${noted}))`;
-}
+} as const;
 
 interface Choice extends PageQuery {
   sort: ConnectionSort;
@@ -46,63 +30,78 @@ interface Choice extends PageQuery {
   only?: Expression<SqlBool>;
 }
 
-/** Chooses a page of edges from the indexes alone, and joins the wide rows to that page only. */
-export async function listConnections(
-  ctx: Context,
+/** True of an edge when each word is in the other's name or in the member's note on them. */
+function matching({ dialect }: Store, userId: string, q: string): Expression<SqlBool> {
+  const tests = [...new Set(searchWords(q))].map((word) => {
+    const noted = sql`select "otherId" from private_notes where "userId" = ${userId} and ${dialect.contains('bodyKey', word)}`;
+    return sql`(${dialect.contains('otherNameKey', word)} or "otherId" in (${noted}))`;
+  });
+  return sql`${sql.join([sql`true`, ...tests], sql` and `)}`;
+}
+
+async function chooseMembers(
+  store: Store,
   userId: string,
   { sort, q = '', only = sql`true`, cursor, limit }: Choice,
-): Promise<Page<KeptConnection>> {
-  const { query, dialect } = ctx.db;
-  const { columns, direction, cursor: cursorShape, join } = SORTS[sort];
-  const words = [...new Set(searchWords(q))];
-  const joins = new Set([join ?? sql``, words.length > 0 ? WITH_NAME : sql``]);
-  const conditions = [
-    sql`edge."userId" = ${userId}`,
-    only,
-    pastPosition(columns, direction, readCursor(cursor, cursorShape)),
-    ...words.map((word) => inNameOrNote(dialect, userId, word)),
-  ];
-  const chosen = sql<{ otherId: string; sortKey: string | number; tieKey: string }>`(
-    select edge."otherId", ${sql.ref(columns[0])} as "sortKey", ${sql.ref(columns[1])} as "tieKey"
-    from connection_edges as edge ${sql.join([...joins], sql` `)}
-    where ${sql.join(conditions, sql` and `)}
+): Promise<Page<{ otherId: string }>> {
+  const { table, columns, direction, shape } = SORTS[sort];
+  const matches = matching(store, userId, q);
+  const { rows } = await sql<{ otherId: string; sortKey: string | number; tieKey: string }>`
+    select "otherId", ${sql.ref(columns[0])} as "sortKey", ${sql.ref(columns[1])} as "tieKey"
+    from ${sql.table(table)}
+    where "userId" = ${userId}
+      and ${pastPosition(columns, direction, readCursor<[string | number, string]>(cursor, shape))}
+      and ${only}
+      and ${table === 'connection_edges' ? matches : amongConnectionsOf(userId, 'otherId', matches)}
     order by "sortKey" ${sql.raw(direction)}, "tieKey" ${sql.raw(direction)}
-    limit ${limit + 1})`;
+    limit ${limit + 1}`.execute(store.query);
+  return cutPage(rows, limit, (row) => [row.sortKey, row.tieKey]);
+}
 
+async function loadKept(ctx: Context, userId: string, otherIds: string[]): Promise<KeptConnection[]> {
+  const { query, dialect } = ctx.db;
+  const pairs = otherIds.map((otherId) => pairOf(userId, otherId));
   const rows = await query
-    .selectFrom(chosen.as('chosen'))
-    .innerJoin('profiles', 'profiles.userId', 'chosen.otherId')
-    .innerJoin('connection_edges as edge', (on) =>
-      on.on('edge.userId', '=', userId).onRef('edge.otherId', '=', 'chosen.otherId'),
-    )
-    .innerJoin('connections', 'connections.id', 'edge.connectionId')
-    .innerJoin('conversation_members as thread', (on) =>
-      on.on('thread.userId', '=', userId).onRef('thread.conversationId', '=', 'connections.conversationId'),
-    )
-    .leftJoin('private_notes as noted', (on) =>
-      on.on('noted.userId', '=', userId).onRef('noted.otherId', '=', 'chosen.otherId'),
+    .selectFrom('connections')
+    .innerJoin('profiles', (join) =>
+      join.on('profiles.userId', '=', sql`case "requesterId" when ${userId} then "addresseeId" else "requesterId" end`),
     )
     .selectAll('connections')
-    .select([...memberColumns, 'sortKey', 'tieKey', 'edge.connectedAt', 'thread.lastInTouchAt', 'noted.body'])
-    .orderBy('sortKey', direction)
-    .orderBy('tieKey', direction)
+    .select([
+      ...memberColumns,
+      sql<number>`(select "lastInTouchAt" from conversation_members as thread where thread."conversationId" = connections."conversationId" and thread."userId" = ${userId})`.as(
+        'lastInTouchAt',
+      ),
+      sql<
+        string | null
+      >`(select body from private_notes as noted where noted."userId" = ${userId} and noted."otherId" = profiles."userId")`.as(
+        'privateNote',
+      ),
+    ])
+    .where(dialect.among('pair', pairs))
+    .where('status', '=', 'accepted')
+    .$narrowType<{ respondedAt: number }>()
     .execute();
 
-  const { items, nextCursor } = cutPage(rows, limit, (row) => [row.sortKey, row.tieKey]);
   const now = ctx.clock.now();
-  return {
-    items: items.map((row) => ({
+  return rows
+    .sort((a, b) => otherIds.indexOf(a.userId) - otherIds.indexOf(b.userId))
+    .map((row) => ({
       ...presentConnection(row, presentMember(ctx, row, relationshipIn([row], userId, now))),
-      connectedAt: isoTime(row.connectedAt),
+      connectedAt: isoTime(row.respondedAt),
       lastInTouchAt: isoTime(row.lastInTouchAt),
-      privateNote: row.body,
-    })),
-    nextCursor,
-  };
+      privateNote: row.privateNote,
+    }));
+}
+
+export async function listConnections(ctx: Context, userId: string, choice: Choice): Promise<Page<KeptConnection>> {
+  const { items, nextCursor } = await chooseMembers(ctx.db, userId, choice);
+  const otherIds = items.map(({ otherId }) => otherId);
+  return { items: await loadKept(ctx, userId, otherIds), nextCursor };
 }
 
 export async function listCatchUp(ctx: Context, userId: string): Promise<Page<KeptConnection>> {
-  const only = sql<SqlBool>`thread."lastInTouchAt" <= ${ctx.clock.now() - CATCH_UP_AFTER}`;
+  const only = sql<SqlBool>`"lastInTouchAt" <= ${ctx.clock.now() - CATCH_UP_AFTER}`;
   const { items } = await listConnections(ctx, userId, { sort: 'out_of_touch', only, limit: CATCH_UP_SIZE });
   return { items, nextCursor: null };
 }

@@ -18,8 +18,14 @@ export interface ConnectionRow {
 export interface ConnectionTables {
   /** Every invitation ever sent, and what became of it. */
   connections: ConnectionRow;
-  /** Each accepted connection, once from each side. */
-  connection_edges: { userId: string; otherId: string; connectionId: string; connectedAt: number };
+  /** Each accepted connection, once from each side, with what the member's list sorts by. */
+  connection_edges: {
+    userId: string;
+    otherId: string;
+    otherNameKey: string;
+    connectionId: string;
+    connectedAt: number;
+  };
   /** What `userId` wrote about `otherId`. It is apart from the edge so that it outlasts a removal. */
   private_notes: { userId: string; otherId: string; body: string; bodyKey: string };
   blocks: { blockerId: string; blockedId: string; createdAt: number };

@@ -24,14 +24,14 @@ export const network: MigrationStep = ({ run }) =>
     `create table connection_edges (
       "userId" TEXT not null references users on delete cascade,
       "otherId" TEXT not null references users on delete cascade,
+      "otherNameKey" TEXT not null,
       "connectionId" TEXT not null,
       "connectedAt" bigint not null,
       primary key ("userId", "otherId")
     )`,
     `create index connection_edges_by_other on connection_edges ("otherId")`,
     `create index connection_edges_by_age on connection_edges ("userId", "connectedAt", "otherId")`,
-    // Sorting and searching a member's connections reads every name, and this spares it the profiles themselves.
-    `create index profile_name_keys on profiles ("userId", "nameKey")`,
+    `create index connection_edges_by_name on connection_edges ("userId", "otherNameKey", "otherId")`,
 
     `create table private_notes (
       "userId" TEXT not null references users on delete cascade,
