@@ -37,8 +37,8 @@ function SortBar({
   }
   const label = t(`network.sorts.${sort}`);
   return (
-    <View className="flex-row flex-wrap items-center justify-between pl-4 pr-1">
-      <Text role="heading" aria-level={2} variant="subheading">
+    <View className="flex-row items-center pl-4 pr-2">
+      <Text role="heading" aria-level={2} variant="subheading" className="grow">
         {title}
       </Text>
       <Button
@@ -48,7 +48,9 @@ function SortBar({
         label={label}
         spokenLabel={t('network.sortedBy', { label })}
         onPress={showSorts}
+        className="shrink"
       />
+      <ShareProfileButton round />
     </View>
   );
 }

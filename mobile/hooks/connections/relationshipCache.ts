@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Relationship } from '@textile/contract';
 
 /** The first part of the key of every query that a connection or a block can change. */
-const AFFECTED_BY_RELATIONSHIPS = ['network', 'member', 'conversations', 'posts'];
+const AFFECTED_BY_RELATIONSHIPS = ['network', 'member', 'conversations', 'posts', 'opportunities'];
 
 function withRelationship(data: unknown, memberId: string, relationship: Relationship): unknown {
   if (typeof data !== 'object' || data === null) return data;
