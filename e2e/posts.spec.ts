@@ -77,9 +77,10 @@ test('acceptance check 3: Image limit', async ({ server, openApp }) => {
   await expect(text(page, 'Up to 4 images')).toBeHidden();
 
   await button(page, 'Remove image 1').click();
-  await attach(page, photo(70), photo(80));
+  await button(page, 'Remove image 1').click();
+  await attach(page, photo(70), photo(80), photo(90));
   await expect(text(page, 'Up to 4 images')).toBeVisible();
-  await expect.poll(() => shownImages(page)).toEqual([60, 60, 60, 70]);
+  await expect.poll(() => shownImages(page)).toEqual([60, 60, 70, 80]);
 });
 
 test('acceptance check 6: Connections-only post', async ({ server, openApp }) => {

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DraftPicture } from '@/components/posts/DraftPicture';
 import { PostEditor } from '@/components/posts/PostEditor';
-import { SlimHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/contexts/AccountScope';
 import { useDraftForm } from '@/hooks/posts/useDraftForm';
@@ -15,8 +14,8 @@ export default function Compose(): ReactNode {
   const { form, post } = useDraftForm(draft);
   return (
     <Screen>
-      <SlimHeader title={t('posts.newPost')} />
       <PostEditor
+        heading={t('posts.newPost')}
         form={form}
         images={{
           keep: (uri) => keepDraftFile(user.id, uri),

@@ -30,8 +30,9 @@ export async function readFeed(ctx: Context, viewerId: string, { cursor, limit }
   /** The time of the nth newest post, or 0 where there are fewer. */
   const timeOfNth = (n: number, where: Sql): Sql =>
     sql`coalesce((select "createdAt" from posts where ${published} and ${where} ${NEWEST_FIRST} limit 1 offset ${sql.lit(n - 1)}), 0)`;
-  const newest = (since: number, where: Sql): Sql =>
-    sql`select id, "createdAt" from posts where ${published} and "createdAt" >= ${since} and ${where} ${top}`;
+  const postsSince = (since: number, where: Sql): Sql =>
+    sql`select id, "createdAt" from posts where ${published} and "createdAt" >= ${since} and ${where}`;
+  const newest = (since: number, where: Sql): Sql => sql`${postsSince(since, where)} ${top}`;
   const mergeWithNiche = (since: number, fromNetwork: Sql): Promise<PostRow[]> =>
     selectPosts(
       db,
@@ -55,7 +56,11 @@ export async function readFeed(ctx: Context, viewerId: string, { cursor, limit }
     if (rows.length > limit || since === oldest) return presentPostPage(ctx, rows, limit);
   }
 
-  const authors = sql`select "otherId" as key from connection_edges where "userId" = ${viewerId} union all select ${viewerId}`;
-  const fromNetwork = topOfEach(db.dialect, authors, (isAuthor) => newest(oldest, sql`"authorId" ${isAuthor}`));
+  const fromNetwork = topOfEach(db.dialect, {
+    keys: sql`select "otherId" as key from connection_edges where "userId" = ${viewerId} union all select ${viewerId}`,
+    rowsWhere: (isAuthor) => postsSince(oldest, sql`"authorId" ${isAuthor}`),
+    order: NEWEST_FIRST,
+    size,
+  });
   return presentPostPage(ctx, await mergeWithNiche(oldest, fromNetwork), limit);
 }
