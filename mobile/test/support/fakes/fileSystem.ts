@@ -48,7 +48,9 @@ export const Paths = { document: new Directory('file:///documents'), cache: new 
 
 /** React Native's FormData takes `{ uri, name, type }` and reads the file itself. This one does so for Node's HTTP. */
 class PhoneFormData extends Map {
-  [Symbol.toStringTag] = 'FormData';
+  get [Symbol.toStringTag]() {
+    return 'FormData';
+  }
   append(field: string, { uri, name, type }) {
     const content = disk.get(uri);
     if (!content) throw new Error(`No file at ${uri}`);
