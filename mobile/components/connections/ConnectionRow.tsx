@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { openMenu } from '@/components/ui/MenuRow';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { Text } from '@/components/ui/Text';
 import { useRelationshipActions } from '@/hooks/connections/useRelationshipActions';
 import { t } from '@/i18n';
 import { formatDate } from '@/utils/dates';
@@ -39,10 +40,6 @@ export function ConnectionRow({ connection }: { connection: KeptConnection }): R
     <View>
       <PersonRow
         person={member}
-        detail={[
-          t('connections.since', { date: formatDate(connectedAt) }),
-          t('connections.lastInTouch', { date: formatDate(lastInTouchAt) }),
-        ].join('\n')}
         trailing={
           <View className="-ml-2 -mr-2 flex-row">
             <RoundButton
@@ -54,11 +51,17 @@ export function ConnectionRow({ connection }: { connection: KeptConnection }): R
           </View>
         }
       />
-      {privateNote ? (
-        <View className="-mt-1.5 pb-3 pl-20 pr-4">
-          <Fact icon="lock-closed-outline" text={privateNote} lines={2} />
+      <View className="-mt-3 gap-1 pb-3 pl-20 pr-3">
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="time" tone="muted">
+            {t('connections.since', { date: formatDate(connectedAt) })}
+          </Text>
+          <Text variant="time" tone="muted">
+            {t('connections.lastInTouch', { date: formatDate(lastInTouchAt) })}
+          </Text>
         </View>
-      ) : null}
+        {privateNote ? <Fact icon="lock-closed-outline" text={privateNote} lines={2} /> : null}
+      </View>
     </View>
   );
 }

@@ -35,9 +35,9 @@ function SortBar({
       })),
     );
   }
-  const label = t(`network.sorts.${sort}`);
+  const label = t(`network.shortSorts.${sort}`);
   return (
-    <View className="flex-row items-center pl-4 pr-2">
+    <View className="flex-row flex-wrap items-center pl-4 pr-2">
       <Text role="heading" aria-level={2} variant="subheading" className="grow">
         {title}
       </Text>
@@ -48,7 +48,6 @@ function SortBar({
         label={label}
         spokenLabel={t('network.sortedBy', { label })}
         onPress={showSorts}
-        className="shrink"
       />
       <ShareProfileButton round />
     </View>

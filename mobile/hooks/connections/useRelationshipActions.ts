@@ -47,7 +47,7 @@ export function useRelationshipActions(): RelationshipActions {
       refreshAfterRelationshipChange(client);
     }
     return send().then(
-      (connection) => settle(connection?.member.relationship ?? expected),
+      (connection) => settle(connection ? connection.member.relationship : expected),
       (error: unknown) => {
         settle(relationshipAfterRefusal(error));
         if (!failedWith(error, 'unauthenticated')) showToast(explainRefusal(error, member.name), 'problem');
