@@ -59,7 +59,7 @@ test('a listing is posted, applied to, answered and closed', async ({ server, op
   await field(mill, 'Description').fill('Forty rapier looms.');
   await field(mill, DEADLINE).fill('2090-03-01');
   await button(mill, 'Post').click();
-  await expect(text(mill, /^Deadline 1 Mar 2090 \(until 1 Mar 2090, 15:59/)).toBeVisible();
+  await expect(text(mill, 'Deadline 1 Mar 2090, 15:59, your time')).toBeVisible();
   await button(mill, 'View applicants (0)').click();
   await expect(text(mill, 'No applicants yet')).toBeVisible();
 

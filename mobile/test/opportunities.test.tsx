@@ -1,20 +1,15 @@
 import { Platform } from 'react-native';
 import { fireEvent, openApp, press, screen, server, type } from './support';
-
-const mockAndroidDialog = jest.fn();
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  __esModule: true,
-  default: { open: (options) => mockAndroidDialog(options) },
-}));
+import { androidDialog } from './support/fakes/datePicker';
 
 const DEADLINE = 'Deadline (optional)';
 
 /** Answers as the platform's own picker does, and gives the time at which it had opened. */
 async function pick(fieldLabel: string, date: Date): Promise<Date> {
   const answer = { timestamp: date.getTime(), utcOffset: -date.getTimezoneOffset() };
-  mockAndroidDialog.mockResolvedValue({ action: 'dateSetAction', ...answer });
+  androidDialog.mockResolvedValue({ action: 'dateSetAction', ...answer });
   await press(fieldLabel);
-  if (Platform.OS === 'android') return new Date(mockAndroidDialog.mock.lastCall[0].value);
+  if (Platform.OS === 'android') return new Date(androidDialog.mock.lastCall[0].value);
 
   const calendar = await screen.findByTestId('calendar');
   const opened = new Date(calendar.props.date);

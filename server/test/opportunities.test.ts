@@ -1,4 +1,4 @@
-import { connectionsApi, opportunitiesApi as api } from '@textile/contract';
+import { accountsApi, connectionsApi, moderationApi, opportunitiesApi as api } from '@textile/contract';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { refusal, SECOND, type TestServer, testServer } from './support';
 import { applyTo, byId, listingBody, postListing } from './support/listings';
@@ -194,6 +194,35 @@ describe('what a member may not see', () => {
     await setHidden(server, listing.id, false);
     await setHidden(server, listing.id, false);
     expect(await idsIn(mei, api.forYou)).toEqual([listing.id, newer.id]);
+  });
+
+  test('three reports hide a listing, and the moderator sees all of its text', async () => {
+    const { server, poster, mei } = await setUp({ env: { MODERATORS: 'moderator@mill.example' } });
+    const moderator = await server.member('Omar', { email: 'moderator@mill.example' });
+    const listing = await postListing(poster, { location: 'Pay a fee first' });
+    const params = { targetType: 'opportunity', targetId: listing.id } as const;
+    for (const reporter of [mei, await server.member('Ada'), await server.member('Bela')])
+      await reporter.call(moderationApi.report, { body: { ...params, reason: 'misleading' } });
+
+    await expectGone(mei, listing);
+    expect(await moderator.all(moderationApi.queue)).toMatchObject([
+      { ...params, text: expect.stringContaining('Pay a fee first') },
+    ]);
+    await moderator.call(moderationApi.restore, { params });
+    expect(await idsIn(mei, api.forYou)).toEqual([listing.id]);
+  });
+
+  test('a deleted account takes its applications and its listings along', async () => {
+    const { server, poster, mei, listing } = await involved();
+    const omar = await server.member('Omar');
+    await applyTo(omar, listing);
+    await omar.call(accountsApi.deleteAccount);
+    expect(await poster.all(api.posted)).toMatchObject([{ applicantCount: 1 }]);
+
+    await poster.call(accountsApi.deleteAccount);
+    await expectGone(mei, listing);
+    for (const table of ['opportunities', 'opportunity_skills', 'applications', 'saved_opportunities'] as const)
+      expect(await server.query.selectFrom(table).selectAll().execute()).toEqual([]);
   });
 
   test('restoring never reopens a listing, whether it was closed before or while hidden', async () => {

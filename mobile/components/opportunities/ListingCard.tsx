@@ -41,7 +41,7 @@ export function ListingCard({ listing }: { listing: Opportunity }): ReactNode {
             <Text variant="time" tone="muted" numberOfLines={1} className="shrink">
               {poster.name}
             </Text>
-            <Text variant="time" tone="muted">
+            <Text variant="time" tone="muted" className="shrink-0">
               {formatAgo(createdAt)}
             </Text>
           </View>

@@ -43,10 +43,9 @@ export function SaveButton({ listing }: { listing: Opportunity }): ReactNode {
 }
 
 function deadlineText(deadline: string, withLocalTime: boolean): string {
-  const date = formatDate(deadline);
-  if (!withLocalTime) return t('opportunities.deadlineOn', { date });
+  if (!withLocalTime) return t('opportunities.deadlineOn', { date: formatDate(deadline) });
   const lastMoment = new Date(expiryOf(deadline) - 1).toISOString();
-  return t('opportunities.deadlineAt', { date, time: formatDateAndTime(lastMoment) });
+  return t('opportunities.deadlineAt', { time: formatDateAndTime(lastMoment) });
 }
 
 /** What, where and until when. `whole` is for the listing's own screen. */
