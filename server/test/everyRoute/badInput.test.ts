@@ -69,8 +69,10 @@ async function furnish(server: TestServer) {
     const job = await add(owner, '/opportunities', { ...listing, skills: [] });
     await add(other, `/opportunities/${job}/applications`, { message: 'Interested' });
   }
-  await add(me, '/me/experience', { title: 'Weaver', organisation: 'Mill', startDate: '2020-01-01', description: '' });
-  return { me, ids: [...ids, (await publish(me)).id] };
+  await add(stranger, '/opportunities', { ...listing, skills: [] });
+  const work = { title: 'Weaver', organisation: 'Mill', startDate: '2020-01-01', description: '' };
+  const { experience } = (await me.send('POST', '/me/experience', work)).body;
+  return { me, ids: [...ids, me.id, experience[0].id, (await publish(me)).id] };
 }
 
 function requestsFor({ operation, pathWith }, id: string) {
