@@ -20,7 +20,7 @@ export function buildWeb() {
     rmSync(path.join(root, 'dist/web'), { recursive: true, force: true });
     // With no SERVER_URL, the web build talks to the server that it came from.
     const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', SERVER_URL: '' };
-    run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'mobile', env });
+    run('node ../node_modules/expo/bin/cli export --platform web --output-dir ../dist/web', { cwd: 'mobile', env });
     await keepUsedIcons(sources);
     for (const file of filesIn('dist/web')) if (/\.(js|css|ttf)$/.test(file)) compress(path.join(root, file));
   });

@@ -2,11 +2,8 @@ import path from 'node:path';
 import { email } from '@textile/contract';
 import { z } from 'zod';
 
-const addressList = z
-  .string()
-  .transform((list) => list.split(/[,;\s]+/).filter(Boolean))
-  .pipe(z.array(email))
-  .default([]);
+const list = z.string().transform((typed) => typed.split(/[,;\s]+/).filter(Boolean));
+const addressList = list.pipe(z.array(email)).default([]);
 
 const urlOf = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
   z.url({ protocol, error: `Expected an address such as ${example}` }).optional();
@@ -25,6 +22,16 @@ const settingsSchema = z.object({
   REDIS_URL: urlOf(/^rediss?$/, 'redis://host:6379'),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host'),
   PUBLIC_URL: urlOf(/^https?$/, 'https://network.example').transform((url) => url?.replace(/\/+$/, '')),
+  TRUST_PROXY: list
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'Expected the addresses of your proxies, such as 127.0.0.1 or 10.0.0.0/8',
+        ),
+      ),
+    )
+    .default([]),
   CONTACT_EMAIL: email.optional(),
   MAIL_FROM: email.optional(),
   EDITORS: addressList,

@@ -6,6 +6,7 @@ import type { MediaFiles } from './adapters/mediaFiles';
 import type { Config } from './config';
 import type { Database } from './db/store';
 import type { Feature } from './feature';
+import type { Cluster } from './realtime/cluster';
 import type { Events } from './realtime/events';
 
 /** Everything that a feature depends on. */
@@ -15,6 +16,8 @@ export interface Context {
   log: Logger;
   db: Database;
   events: Events;
+  /** Present when Redis joins this server to others. */
+  cluster?: Cluster;
   mailer: Mailer;
   limits: Limits;
   mediaFiles: MediaFiles;

@@ -14,6 +14,7 @@ import { loadSecret } from './db/secrets';
 import type { Engine } from './db/store';
 import { features } from './features';
 import { createApp } from './http/app';
+import { joinCluster } from './realtime/cluster';
 import { eventsOn, type SocketServer } from './realtime/events';
 import { serveSockets } from './realtime/socketRouter';
 
@@ -44,6 +45,7 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
 
   let address = '';
   const io: SocketServer = new Server({ serveClient: false, cors: { origin: '*' } });
+  const cluster = config.REDIS_URL ? await joinCluster(config.REDIS_URL, io, log) : undefined;
   const ctx: Context = {
     config,
     clock,
@@ -52,7 +54,8 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
     mailer,
     features,
     events: eventsOn(io),
-    limits: createLimits(config, clock),
+    limits: createLimits(config, clock, cluster?.counters),
+    cluster,
     mediaFiles: await openMediaFiles(config),
     signingKey: await loadSecret(db, 'media-links'),
     publicUrl: () => config.PUBLIC_URL ?? address,
@@ -79,8 +82,10 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
     async close() {
       clearInterval(sweeper);
       // Dropping the transports, and not the sockets, tells clients to come back.
+      io.use((_, next) => next(new Error('unavailable')));
       io.engine.close();
       await app.close();
+      await cluster?.leave();
       await db.close();
     },
   };

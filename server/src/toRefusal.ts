@@ -1,6 +1,6 @@
 import type { FastifyError } from 'fastify';
 import type { Logger } from 'pino';
-import { isMissingReference } from './db/errors';
+import { isMissingReference, isOutage } from './db/errors';
 import { Refusal } from './refusal';
 
 /** What the client is told about an error. Only our own faults are logged. */
@@ -15,5 +15,5 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   if (statusCode < 500) return new Refusal('invalid', { message });
 
   log.error({ err: error }, 'A request failed');
-  return new Refusal('internal');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'internal');
 }

@@ -1,4 +1,5 @@
-import { type RateLimiterAbstract, RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { type RateLimiterAbstract, RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from '../config';
 import { Refusal } from '../refusal';
 import { type Clock, isoTime } from './clock';
@@ -15,13 +16,20 @@ export interface Limits {
   reset(limit: Limit, key: string): Promise<void>;
 }
 
-export function createLimits(config: Config, clock: Clock): Limits {
+function createLimiter({ name, points, seconds }: Limit, redis: Redis | undefined): RateLimiterAbstract {
+  const options = { keyPrefix: `limit:${name}`, points, duration: seconds };
+  const local = new RateLimiterMemory(options);
+  // While Redis is away, each server counts by itself.
+  return redis ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: local }) : local;
+}
+
+export function createLimits(config: Config, clock: Clock, redis?: Redis): Limits {
   if (config.RATE_LIMITS === 'off') return { spend: async () => {}, reset: async () => {} };
 
   const limiters = new Map<string, RateLimiterAbstract>();
-  function limiterFor({ name, points, seconds }: Limit): RateLimiterAbstract {
-    const limiter = limiters.get(name) ?? new RateLimiterMemory({ keyPrefix: name, points, duration: seconds });
-    limiters.set(name, limiter);
+  function limiterFor(limit: Limit): RateLimiterAbstract {
+    const limiter = limiters.get(limit.name) ?? createLimiter(limit, redis);
+    limiters.set(limit.name, limiter);
     return limiter;
   }
 

@@ -3,3 +3,18 @@ export function isMissingReference(error: unknown): boolean {
   const { code } = error as { code?: string };
   return code === '23503' || code === 'SQLITE_CONSTRAINT_FOREIGNKEY';
 }
+
+const OUTAGE_CODE =
+  /^(E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH|NOSPC)|(08|53|57)\w{3}|SQLITE_(FULL|BUSY|IOERR)\w*)$/;
+// pg gives these no code.
+const OUTAGE_MESSAGE = /Connection terminated|when trying to connect|not queryable|Query read timeout/;
+
+/** True when the database is out of reach, out of room or shutting down. */
+export function isOutage(error: unknown): boolean {
+  const { code, message } = error as { code?: string; message?: string };
+  return OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message ?? '');
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return (error as { code?: string }).code === '40P01';
+}

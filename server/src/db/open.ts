@@ -2,9 +2,14 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { isDeadlock } from './errors';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Database, Engine, Transaction } from './store';
+
+const DEADLOCK_TRIES = 3;
+
+type Effect = Parameters<Transaction['afterCommit']>[0];
 
 export function openEngine(config: Config, log: Logger): Engine {
   if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL, log);
@@ -14,11 +19,13 @@ export function openEngine(config: Config, log: Logger): Engine {
 
 export function databaseOn(engine: Engine, log: Logger): Database {
   const { query, dialect } = engine;
-  return {
-    query,
-    dialect,
-    async transact(work) {
-      const effects: Parameters<Transaction['afterCommit']>[0][] = [];
+
+  async function commit<T>(
+    work: (tx: Transaction) => Promise<T>,
+    triesLeft = DEADLOCK_TRIES,
+  ): Promise<{ result: T; effects: Effect[] }> {
+    const effects: Effect[] = [];
+    try {
       const result = await engine.atomically((tx) =>
         work({
           query: tx,
@@ -27,6 +34,19 @@ export function databaseOn(engine: Engine, log: Logger): Database {
           afterCommit: (effect) => void effects.push(effect),
         }),
       );
+      return { result, effects };
+    } catch (error) {
+      // PostgreSQL ends a deadlock by undoing one side whole, which can then simply run again.
+      if (isDeadlock(error) && triesLeft > 1) return commit(work, triesLeft - 1);
+      throw error;
+    }
+  }
+
+  return {
+    query,
+    dialect,
+    async transact(work) {
+      const { result, effects } = await commit(work);
       for (const effect of effects) {
         try {
           await effect();

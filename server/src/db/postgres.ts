@@ -2,6 +2,7 @@ import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient, sql } 
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../adapters/clock';
+import { isOutage } from './errors';
 import type { Dialect, Engine } from './store';
 import type { Tables } from './tables';
 
@@ -17,6 +18,7 @@ const dialect: Dialect = {
 };
 
 const MAX_PREPARED_STATEMENTS = 1000;
+const QUERY_TIMEOUT = 30 * SECOND;
 const LOCK = 'select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) as name';
 
 export function openPostgres(url: string, log: Logger): Engine {
@@ -46,9 +48,25 @@ export function openPostgres(url: string, log: Logger): Engine {
 
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect();
-    const run = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-      client.query({ name: nameOf(text, values), text, values });
-    return { query: run as unknown as PostgresPoolClient['query'], release: () => client.release() };
+    let fault: unknown;
+    async function run(text: string, values: unknown[]): Promise<pg.QueryResult> {
+      if (fault) throw fault;
+      // Statements without parameters, a migration's among them, may take as long as they need.
+      const statement = {
+        name: nameOf(text, values),
+        text,
+        values,
+        query_timeout: values.length > 0 ? QUERY_TIMEOUT : undefined,
+      };
+      try {
+        return await client.query(statement);
+      } catch (error) {
+        if (isOutage(error)) fault = error;
+        throw error;
+      }
+    }
+    // After an outage the connection may be halfway through a transaction, so it is closed and not reused.
+    return { query: run as unknown as PostgresPoolClient['query'], release: () => client.release(Boolean(fault)) };
   }
 
   const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteDialect } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Dialect, Engine } from './store';
 import type { Tables } from './tables';
@@ -14,6 +14,13 @@ const dialect: Dialect = {
     return sql`(select ${sql.raw(picks.join(', '))} from json_each(${JSON.stringify(rows)}))`;
   },
 };
+
+/** SQLite can undo schema changes, though Kysely assumes not. This makes a migration all or nothing. */
+class AtomicSqliteDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
+  }
+}
 
 interface Job {
   work(query: Kysely<Tables>): Promise<unknown>;
@@ -49,13 +56,15 @@ export function openSqlite(file: string): Engine {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Savepoints would otherwise spill into a temporary file.
+  connection.pragma('temp_store = MEMORY');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 1000,
     memoMethod: (text) => connection.prepare(text),
   });
   const query = new Kysely<Tables>({
-    dialect: new SqliteDialect({
+    dialect: new AtomicSqliteDialect({
       database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
     }),
   });

@@ -5,6 +5,7 @@ import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
+import { MINUTE } from '../adapters/clock';
 import type { Context } from '../context';
 import { notFound } from '../refusal';
 import { toRefusal } from '../toRefusal';
@@ -12,6 +13,7 @@ import { createRouter } from './router';
 import { serveWebBuild } from './webBuild';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const SLOWEST_UPLOAD = 5 * MINUTE;
 
 async function serveApi(api: FastifyInstance, ctx: Context): Promise<void> {
   const router = createRouter(api, ctx);
@@ -26,8 +28,15 @@ export async function createApp(ctx: Context, webFolder: string | undefined): Pr
     void reply.code(status).send(body);
   }
 
+  const { TRUST_PROXY } = ctx.config;
   // Fastify's own request log stays off: addresses hold what members search for, and signed links.
-  const app = Fastify({ bodyLimit: MAX_BODY_BYTES, frameworkErrors: refuse });
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD,
+    trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    frameworkErrors: refuse,
+    return503OnClosing: false,
+  });
   app.setErrorHandler(refuse);
   app.setValidatorCompiler(validatorCompiler);
   // The tests check every answer against its schema, so a running server need not.

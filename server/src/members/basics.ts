@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { type Member, nameKey, type ProfileBasics, skillKey } from '@textile/contract';
 import type { Caller } from '../accounts';
+import { renameInConnections } from '../connections/edges';
 import type { Context } from '../context';
 import { memberLock, type Transaction } from '../db/store';
 import { Refusal } from '../refusal';
@@ -40,6 +41,7 @@ export function saveBasics(ctx: Context, { userId, email }: Caller, basics: Prof
       .onConflict((conflict) => conflict.column('userId').doUpdateSet(edited))
       .execute();
 
+    await renameInConnections(tx, userId, edited.nameKey);
     await tx.query.deleteFrom('member_skills').where('userId', '=', userId).execute();
     const skills = basics.skills.map((label) => ({ userId, skillKey: skillKey(label), niche: basics.niche }));
     if (skills.length > 0) await tx.query.insertInto('member_skills').values(skills).execute();

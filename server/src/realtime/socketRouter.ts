@@ -1,5 +1,4 @@
 import type { Acknowledgement, ClientEvents } from '@textile/contract';
-import type { Socket } from 'socket.io';
 import type { z } from 'zod';
 import { authenticate, type Caller, isDueForCheck, resumeSession, sessionExists } from '../accounts';
 import type { Context } from '../context';
@@ -31,13 +30,12 @@ export function serveSockets(io: SocketServer, ctx: Context): void {
   };
   for (const feature of ctx.features) feature.socketEvents?.(router, ctx);
 
-  async function answer(socket: Socket, name: string, payload: unknown): Promise<Acknowledgement> {
+  async function answer(admitted: Promise<Caller>, name: string, payload: unknown): Promise<Acknowledgement> {
     try {
+      const caller = await admitted;
       const handler = handlers.get(name);
       if (!handler) throw new Refusal('invalid');
-      const data: { caller: Caller } = socket.data;
-      if (isDueForCheck(ctx, data.caller)) data.caller = await resumeSession(ctx, data.caller.sessionId);
-      return { ok: true, ...(await handler(payload, data.caller)) };
+      return { ok: true, ...(await handler(payload, caller)) };
     } catch (error) {
       return { ok: false, code: toRefusal(error, ctx.log).body.code };
     }
@@ -63,8 +61,15 @@ export function serveSockets(io: SocketServer, ctx: Context): void {
       () => socket.conn.close(),
     );
 
+    async function admit(): Promise<Caller> {
+      if (isDueForCheck(ctx, socket.data.caller)) socket.data.caller = await resumeSession(ctx, sessionId);
+      return socket.data.caller;
+    }
+    // One chain of checks, so that events reach their handlers in the order in which they came.
+    let admitted = Promise.resolve(socket.data.caller);
     socket.onAny(async (name: string, ...parts: unknown[]) => {
-      const outcome = await answer(socket, name, parts[0]);
+      admitted = admitted.then(admit, admit);
+      const outcome = await answer(admitted, name, parts[0]);
       const acknowledge = parts.at(-1);
       if (typeof acknowledge === 'function') acknowledge(outcome);
     });
