@@ -26,6 +26,9 @@ export const useDrafts = createAccountStore<{ drafts: DraftPost[] }>(
 /** The draft on its way to the server, which can be neither edited nor discarded meanwhile. */
 export const useSendingDraft = create<{ localId?: string }>(() => ({}));
 
+/** The draft on which the member last pressed Post. */
+export const useLastPosted = create<{ localId?: string }>(() => ({}));
+
 export function findDraft(localId: string | undefined): DraftPost | undefined {
   return useDrafts.getState().drafts.find((draft) => draft.localId === localId);
 }

@@ -98,7 +98,7 @@ test.each([
     'connection_edges',
     others
       .filter((one) => one.isConnected)
-      .map(({ id }) => ({ userId: me.id, otherId: id, connectionId: id, connectedAt: 1 })),
+      .map(({ id }) => ({ userId: me.id, otherId: id, otherNameKey: 'member', connectionId: id, connectedAt: 1 })),
   );
   await insert(
     'blocks',

@@ -35,7 +35,7 @@ export function CommentBox({ postId, ref }: { postId: string; ref: Ref<TextInput
           placeholder={t('posts.comments.write')}
           value={value}
           onChangeText={onChange}
-          className="max-h-32 py-2"
+          className="max-h-32 py-2 web:[field-sizing:content]"
         />
         <RoundButton
           kind="filled"

@@ -2,7 +2,7 @@ import { isBlank, type PostContent, postContentSchema } from '@textile/contract'
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { z } from 'zod';
 import { type AppForm, submitting, useAppForm } from '@/hooks/useAppForm';
-import { type DraftPost, findDraft, removeDraft, saveDraft } from '@/stores/drafts';
+import { type DraftPost, findDraft, removeDraft, saveDraft, useLastPosted } from '@/stores/drafts';
 import { newLocalId } from '@/utils/ids';
 import { goBack } from '@/utils/navigation';
 
@@ -38,6 +38,7 @@ export function useDraftForm(draftId: string | undefined): { form: PostForm; pos
     submitting(form, async (content) => {
       if (isPosted.current) return;
       save(content, 'queued');
+      useLastPosted.setState({ localId });
       goBack();
     })();
   return { form, post };

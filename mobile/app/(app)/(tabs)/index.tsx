@@ -9,9 +9,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFeed } from '@/hooks/posts/usePosts';
 import { t } from '@/i18n';
+import { useLastPosted } from '@/stores/drafts';
 
 export default function Home(): ReactNode {
   const feed = useFeed();
+  // A new key returns the list to its top, where the post or its failure shows.
+  const lastPosted = useLastPosted((last) => last.localId);
   const compose = (
     <Pressable
       role="button"
@@ -34,7 +37,7 @@ export default function Home(): ReactNode {
   );
   return (
     <TabScreen title={t('common.tabs.home')} search={compose}>
-      <PostList query={feed} header={<DraftList />} empty={empty} />
+      <PostList key={lastPosted} query={feed} header={<DraftList />} empty={empty} />
     </TabScreen>
   );
 }
