@@ -1,4 +1,4 @@
-import { lockingRows } from '../db/rowLocks';
+import { holdingAccounts, lockingRows } from '../db/rowLocks';
 import type { Transaction } from '../db/store';
 import type { ChatTables } from './tables';
 
@@ -7,12 +7,18 @@ export type LockedConversation = Pick<ChatTables['conversations'], 'id' | 'lowId
 /**
  * Whatever changes a conversation holds its row first: sending, reading, closing, reopening and deleting.
  * Taking the rows in the order of their ids keeps two batches from waiting on each other.
+ * A write that will refer to the members takes their `accounts` before the row, as deleting an account does.
  */
-export function lockConversations(tx: Transaction, ids: readonly string[]): Promise<LockedConversation[]> {
+export function lockConversations(
+  tx: Transaction,
+  ids: readonly string[],
+  also?: 'accounts',
+): Promise<LockedConversation[]> {
   return tx.query
     .selectFrom('conversations')
     .select(['id', 'lowId', 'highId', 'readOnly', 'lastSeq'])
     .where(tx.dialect.among('id', ids))
+    .$if(also === 'accounts', (query) => query.where(holdingAccounts(tx.dialect, ['lowId', 'highId'])))
     .orderBy('id')
     .modifyEnd(lockingRows(tx.dialect))
     .execute();

@@ -57,6 +57,7 @@ export function storeSends(
     const locked = await lockConversations(
       tx,
       sends.map(({ conversationId }) => conversationId),
+      'accounts',
     );
     const conversations = new Map(locked.map((conversation) => [conversation.id, conversation]));
     const { liveSessions, stored } = await lookUp(tx, sends);
