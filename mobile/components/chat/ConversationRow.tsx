@@ -54,7 +54,11 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
             {member.name}
           </Text>
           {readOnly && <Icon name="lock-closed-outline" size={13} />}
-          <Text variant={isUnread ? 'count' : 'time'} tone={isUnread ? 'accent' : 'muted'} className="ml-auto pl-1">
+          <Text
+            variant={isUnread ? 'count' : 'time'}
+            tone={isUnread ? 'accent' : 'muted'}
+            className="ml-auto shrink-0 pl-1"
+          >
             {stamp}
           </Text>
         </View>
