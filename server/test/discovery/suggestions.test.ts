@@ -1,6 +1,6 @@
 import { connectionsApi, discoveryApi, membersApi, type ProfileBasics } from '@textile/contract';
 import { expect, test } from 'vitest';
-import { connect, DAY, invite, refusal, SECOND, type TestMember, testServer } from './support';
+import { connect, DAY, invite, refusal, SECOND, type TestMember, testServer } from '../support';
 
 const suggested = async (viewer) => (await viewer.all(discoveryApi.suggestions)).map(({ member }) => member.name);
 const about = (member: { id: string }) => ({ params: { memberId: member.id } });
