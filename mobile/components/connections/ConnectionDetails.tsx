@@ -14,7 +14,7 @@ import { t } from '@/i18n';
 import { describeFailure } from '@/services/api/failure';
 import { formatDate, formatDay } from '@/utils/dates';
 import { EndInvitationButton } from './EndInvitationButton';
-import { Fact } from './Fact';
+import { Fact } from '@/components/ui/Fact';
 import { InvitationNote } from './InvitationNote';
 import { editPrivateNote } from './PrivateNoteForm';
 

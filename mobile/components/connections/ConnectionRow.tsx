@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useRelationshipActions } from '@/hooks/connections/useRelationshipActions';
 import { t } from '@/i18n';
 import { formatDate } from '@/utils/dates';
-import { Fact } from './Fact';
+import { Fact } from '@/components/ui/Fact';
 import { editPrivateNote } from './PrivateNoteForm';
 
 export function ConnectionRow({ connection }: { connection: KeptConnection }): ReactNode {

@@ -9,24 +9,11 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { useRelationshipActions } from '@/hooks/connections/useRelationshipActions';
 import { t } from '@/i18n';
 import { formatAgo } from '@/utils/dates';
-import { nicheAndCountry, nicheLabel } from '@/utils/labels';
+import { nicheAndCountry } from '@/utils/labels';
+import { CommonGround } from './CommonGround';
 import { EndInvitationButton } from './EndInvitationButton';
-import { Fact } from './Fact';
 import { InvitationNote } from './InvitationNote';
 import { RelationshipControl } from './RelationshipControl';
-
-function CommonGround({ member, sameNiche, sharedSkills, mutualCount }: Invitation): ReactNode {
-  if (!sameNiche && sharedSkills.length === 0 && mutualCount === 0) return null;
-  return (
-    <View className="gap-1.5">
-      {sameNiche && <Fact icon="layers-outline" text={t('network.sameNiche', { niche: nicheLabel(member.niche) })} />}
-      {sharedSkills.length > 0 && (
-        <Fact icon="ribbon-outline" lines={3} text={t('network.sharedSkills', { skills: sharedSkills.join(', ') })} />
-      )}
-      {mutualCount > 0 && <Fact icon="people-outline" text={t('connections.mutualCount', { count: mutualCount })} />}
-    </View>
-  );
-}
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
   const { member, note, createdAt } = invitation;

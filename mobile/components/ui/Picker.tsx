@@ -1,4 +1,4 @@
-import { matchesSearch } from '@textile/contract';
+import { matchesSearch, nameKey } from '@textile/contract';
 import { type ReactNode, useState } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 import { t } from '@/i18n';
@@ -21,16 +21,21 @@ interface PickerProps<Value> {
   options: readonly PickerOption<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
+  /** Offers whatever is typed as an option too. */
+  fromTyped?(typed: string): Value;
 }
 
 const SEARCHABLE_FROM = 15;
 
-function OptionList<Value>({ options, value, onChange }: PickerProps<Value>): ReactNode {
+function OptionList<Value>({ options, value, onChange, fromTyped }: PickerProps<Value>): ReactNode {
   const [search, setSearch] = useState('');
   const isSearchable = options.length >= SEARCHABLE_FROM;
   const shown = options.filter(({ label, aliases = [] }) =>
     [label, ...aliases].some((name) => matchesSearch(name, search)),
   );
+  const typed = search.trim();
+  if (fromTyped && typed && !shown.some(({ label }) => nameKey(label) === nameKey(typed)))
+    shown.push({ value: fromTyped(typed), label: typed });
   return (
     <View className={`shrink gap-2 px-5 ${isSearchable ? 'h-[560px]' : ''}`}>
       {isSearchable && <SearchField outlined label={t('common.search')} value={search} onChange={setSearch} />}
@@ -98,8 +103,15 @@ export function PickerField<Value>({
 }
 
 /** A filter that is off (undefined) until an option is chosen. */
-export function PickerChip<Value>({ label, options, value, onChange }: PickerProps<Value | undefined>): ReactNode {
-  const chosen = options.find((option) => option.value === value)?.label;
+export function PickerChip<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  fromTyped,
+}: PickerProps<Value | undefined>): ReactNode {
+  const chosen =
+    value === undefined ? undefined : (options.find((option) => option.value === value)?.label ?? String(value));
   const withAll = [{ value: undefined, label: t('common.all') }, ...options];
   return (
     <Chip
@@ -107,7 +119,7 @@ export function PickerChip<Value>({ label, options, value, onChange }: PickerPro
       spokenLabel={[label, chosen].filter(Boolean).join(': ')}
       selected={Boolean(chosen)}
       trailingIcon="chevron-down"
-      onPress={() => openPicker({ label, options: withAll, value, onChange })}
+      onPress={() => openPicker({ label, options: withAll, value, onChange, fromTyped })}
     />
   );
 }

@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 // It keeps the process.nextTick that it finds on loading, and renderRouter loads the routes under fake timers.
 import 'socket.io-client';
+import './fakes/datePicker';
 
 // Native modules are faked at their edge. Everything above that is the app's own code.
 jest.mock('@react-native-async-storage/async-storage', () =>

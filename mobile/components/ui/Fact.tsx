@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 export function Fact({ icon, text, lines }: { icon: IconName; text: string; lines?: number }): ReactNode {
   return (

@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { discoveryApi } from '@textile/contract';
+import type { ReactNode } from 'react';
+import { Section } from '@/components/ui/Card';
+import { MenuRow, SwitchRow } from '@/components/ui/MenuRow';
+import { Notice } from '@/components/ui/Notice';
+import { useToggles } from '@/hooks/useToggles';
+import { t } from '@/i18n';
+import { call } from '@/services/api/client';
+import { describeFailure } from '@/services/api/failure';
+import { showToast } from '@/stores/toast';
+
+export function ContactSettings(): ReactNode {
+  const { data, error, refetch, change } = useToggles(
+    ['contact-settings'],
+    () => call(discoveryApi.contactSettings),
+    (body: { findable: boolean }) => call(discoveryApi.setFindable, { body }),
+  );
+  const clear = useMutation({
+    mutationFn: () => call(discoveryApi.clearContacts),
+    onSuccess() {
+      showToast(t('discovery.cleared'));
+      void refetch();
+    },
+  });
+  return (
+    <Section title={t('discovery.settingsTitle')}>
+      {data ? (
+        <SwitchRow
+          icon="at-outline"
+          label={t('discovery.findable')}
+          detail={t('discovery.findableHelp')}
+          value={data.findable}
+          onChange={(findable) => change({ findable })}
+        />
+      ) : (
+        error && <Notice kind="warning" message={describeFailure(error)} />
+      )}
+      <MenuRow
+        icon="trash-outline"
+        label={t('discovery.clearHashes')}
+        detail={data && t('discovery.storedHashes', { count: data.storedHashes })}
+        onPress={() => clear.mutate()}
+      />
+    </Section>
+  );
+}

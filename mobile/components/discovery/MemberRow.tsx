@@ -1,0 +1,11 @@
+import type { Member } from '@textile/contract';
+import type { ReactNode } from 'react';
+import { RelationshipControl } from '@/components/connections/RelationshipControl';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { nicheAndCountry } from '@/utils/labels';
+
+export function MemberRow({ member }: { member: Member }): ReactNode {
+  return (
+    <PersonRow person={member} detail={nicheAndCountry(member)} trailing={<RelationshipControl member={member} />} />
+  );
+}
