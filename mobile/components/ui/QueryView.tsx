@@ -8,9 +8,11 @@ import { StaleBanner } from './StaleBanner';
 /** One thing from the server: loading, failed, or there. What the server now withholds is not shown from cache. */
 export function QueryView<Data>({
   query,
+  withoutBanner,
   children,
 }: {
   query: UseQueryResult<Data>;
+  withoutBanner?: boolean;
   children(data: Data): ReactNode;
 }): ReactNode {
   const { data, error, refetch } = query;
@@ -19,7 +21,7 @@ export function QueryView<Data>({
   }
   return (
     <>
-      <StaleBanner error={error} />
+      {!withoutBanner && <StaleBanner error={error} />}
       {children(data)}
     </>
   );

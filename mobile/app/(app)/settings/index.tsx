@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ContactSettings } from '@/components/discovery/ContactSettings';
+import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
+import { NoticeToggles } from '@/components/settings/NoticeToggles';
 import { Section } from '@/components/ui/Card';
 import { SlimHeader } from '@/components/ui/Header';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -14,7 +17,15 @@ export default function Settings(): ReactNode {
     <Screen>
       <SlimHeader title={t('settings.title')} />
       <ScrollBody>
+        <NoticeToggles />
+        <ContactSettings />
         <Section title={t('settings.account')}>
+          <MenuRow
+            leadsOn
+            icon="ban-outline"
+            label={t('settings.blocked')}
+            onPress={() => router.push('/settings/blocked')}
+          />
           <MenuRow
             leadsOn
             icon="key-outline"
@@ -22,6 +33,7 @@ export default function Settings(): ReactNode {
             onPress={() => router.push('/settings/password')}
           />
           <MenuRow icon="log-out-outline" label={t('settings.signOut')} detail={user.email} onPress={signOut} />
+          <DeleteAccountRow />
         </Section>
       </ScrollBody>
     </Screen>
