@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { chmodSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build, stop } from 'esbuild';
 import { root } from './steps.js';
@@ -18,4 +18,5 @@ export async function buildServer() {
     banner: { js: '#!/usr/bin/env node' },
   });
   await stop();
+  chmodSync(path.join(root, 'dist/server/cli.js'), 0o755);
 }

@@ -84,7 +84,9 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
       // Dropping the transports, and not the sockets, tells clients to come back.
       io.use((_, next) => next(new Error('unavailable')));
       io.engine.close();
-      await app.close();
+      // A call that is under way leaves its connection open once answered, and closing would wait for that.
+      const closer = setInterval(() => app.server.closeIdleConnections(), 50);
+      await app.close().finally(() => clearInterval(closer));
       await cluster?.leave();
       await db.close();
     },
