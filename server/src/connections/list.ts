@@ -69,7 +69,8 @@ async function loadKept(ctx: Context, userId: string, otherIds: string[]): Promi
     .selectAll('connections')
     .select([
       ...memberColumns,
-      sql<number>`(select "lastInTouchAt" from conversation_members as thread where thread."conversationId" = connections."conversationId" and thread."userId" = ${userId})`.as(
+      // Both sides hold the same time. Naming one would tempt the planner to scan all of that member's conversations.
+      sql<number>`(select max("lastInTouchAt") from conversation_members as thread where thread."conversationId" = connections."conversationId")`.as(
         'lastInTouchAt',
       ),
       sql<
