@@ -1,5 +1,6 @@
 import { moderationApi, postsApi } from '@textile/contract';
-import { button, choice, expect, test, text } from './support';
+import { postListing } from '../server/test/support/listings';
+import { button, choice, connect, expect, invite, test, text } from './support';
 
 const WORDS = 'Cheap yarn, pay first';
 const joinAsModerator = (server) => server.member('Noor', { email: 'moderator@mill.example' });
@@ -65,4 +66,46 @@ test('staff screens open only for their own role', async ({ server, openApp }) =
 
   const moderator = await openApp(await joinAsModerator(server), '/editor/new');
   await expect(text(moderator, 'Only for news editors')).toBeVisible();
+});
+
+test('staff reach their own screen from their profile', async ({ server, openApp }) => {
+  for (const [email, screen, emptyState] of [
+    ['editor@mill.example', 'News editor', 'Nothing written yet'],
+    ['moderator@mill.example', 'Moderation queue', 'Nothing to review'],
+  ]) {
+    const page = await openApp(await server.member('Noor', { email }));
+    await button(page, 'My profile').click();
+    await expect(button(page, /^(News editor|Moderation queue)$/)).toHaveCount(1);
+    await button(page, screen).click();
+    await expect(text(page, emptyState)).toBeVisible();
+  }
+});
+
+test('comments, listings and profiles are reported from every place that shows them', async ({ server, openApp }) => {
+  const [mei, ivan, ana, bo] = await Promise.all(['Mei', 'Ivan', 'Ana', 'Bo'].map((name) => server.member(name)));
+  const post = await writePost(mei);
+  const comment = await ivan.call(postsApi.comment, { params: post, body: { body: 'Buy followers' } });
+  const listing = await postListing(ivan);
+  const { conversationId } = await connect(ana, mei);
+  await invite(bo, mei);
+
+  const page = await openApp(mei);
+  async function report(...steps: string[]) {
+    for (const step of [...steps, 'Abuse']) await button(page, step).click();
+    await expect(text(page, 'Report sent. A moderator will review it')).toBeVisible();
+  }
+  await page.goto(`/post/${post.id}`);
+  await report('Options for the comment by Ivan', 'Report comment');
+  await page.goto(`/opportunity/${listing.id}`);
+  await report('Report opportunity');
+  await page.goto(`/member/${ivan.id}`);
+  await report('Options for Ivan', 'Report profile');
+  await page.goto(`/conversation/${conversationId}`);
+  await report('More options', 'Report profile');
+  await page.goto('/network');
+  await choice(page, /^Invitations/).click();
+  await report('Options for Bo', 'Report profile');
+
+  const queue = await (await joinAsModerator(server)).all(moderationApi.queue);
+  expect(queue.map((entry) => entry.targetId)).toEqual([bo.id, ana.id, ivan.id, listing.id, comment.id]);
 });
