@@ -7,7 +7,7 @@ import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
 import { MINUTE } from '../adapters/clock';
 import type { Context } from '../context';
-import { notFound } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import { toRefusal } from '../toRefusal';
 import { createRouter } from './router';
 import { serveWebBuild } from './webBuild';
@@ -42,10 +42,14 @@ export async function createApp(ctx: Context, webFolder: string | undefined): Pr
   // The tests check every answer against its schema, so a running server need not.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
 
-  // Many clients send a JSON content type on calls that have no body.
+  // Many clients name a content type on calls that have no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_, body, done) =>
+    done(body === '' ? null : new Refusal('invalid', { message: 'Send JSON, as application/json' })),
   );
 
   await app.register(helmet, {
