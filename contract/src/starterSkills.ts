@@ -1,4 +1,6 @@
 import type { Niche } from './niches';
+import { parseSkills } from './skills';
+import { matchesSearch, searchWords, skillKey } from './textKeys';
 
 /** Trade terms that the skill field completes from. Members may type any other. */
 export const starterSkills: Record<Niche, readonly string[]> = {
@@ -173,3 +175,23 @@ export const starterSkills: Record<Niche, readonly string[]> = {
     'Digital product passport',
   ],
 };
+
+const MAX_COMPLETIONS = 15;
+
+/**
+ * The niche's own terms, and once something is typed, those of every niche that hold it.
+ * Terms with a word that begins so come first.
+ */
+export function completeSkill(typed: string, niche: Niche | undefined, chosen: readonly string[]): string[] {
+  const part = skillKey(typed);
+  const taken = new Set(chosen.map(skillKey));
+  const [firstWord = ''] = searchWords(typed);
+  const begins = (term: string): boolean =>
+    skillKey(term).startsWith(part) || searchWords(term).some((word) => word.startsWith(firstWord));
+
+  const terms = [...(niche ? starterSkills[niche] : []), ...(part ? Object.values(starterSkills).flat() : [])];
+  const fitting = parseSkills(terms).filter(
+    (term) => !taken.has(skillKey(term)) && (skillKey(term).includes(part) || matchesSearch(term, typed)),
+  );
+  return [...fitting.filter(begins), ...fitting.filter((term) => !begins(term))].slice(0, MAX_COMPLETIONS);
+}

@@ -1,7 +1,15 @@
 import anyAscii from 'any-ascii';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { matchesSearch, nameKey, parseSkills, profileBasicsSchema, skillKey } from '../src';
+import {
+  completeSkill,
+  matchesSearch,
+  nameKey,
+  parseSkills,
+  profileBasicsSchema,
+  skillKey,
+  starterSkills,
+} from '../src';
 
 test.each([
   ['Colour Matching', 'color-matching'],
@@ -14,6 +22,10 @@ test.each([
   ['R&D', 'r and d'],
   ['Men’s wear', "men's wear"],
   ['Men´s wear', "men's wear"],
+  ['Ring traveller', 'ring traveler'],
+  ['Selvedge denim', 'selvage denim'],
+  ['Tyre cord', 'tire cord'],
+  ['ŉ weef', "'n weef"],
   ['Appliqué', 'applique'],
   ['Mercerising', 'mercerizing'],
   ['Micro-fibres', 'microfibers'],
@@ -25,6 +37,7 @@ test.each([
 
 test.each([
   ['AQL 2.5', 'AQL 25'],
+  ['جودة ٢.٥', 'جودة ٢٥'],
   ['warp knitting', 'weft knitting'],
   ['dye', 'dyeing'],
   ['крой', 'крои'],
@@ -70,6 +83,14 @@ test('typed skills are split, and the first label of each is kept', () => {
     'CAD',
     '染色',
   ]);
+});
+
+test('completion offers the niche at first, and any niche once something is typed', () => {
+  expect(completeSkill('', 'design', ['ｃａｄ'])).toEqual(starterSkills.design.filter((term) => term !== 'CAD'));
+  expect(completeSkill('ring', 'dyeing_finishing', []).slice(0, 2)).toEqual(['Ring spinning', 'Wool scouring']);
+  for (const typed of ['color m', 'COLOUR-MAT', 'match colou'])
+    expect(completeSkill(typed, 'weaving', [])).toEqual(['Colour matching']);
+  expect(completeSkill('ikat', 'weaving', [])).toEqual([]);
 });
 
 test('limits count code points, after duplicates have merged', () => {

@@ -1,12 +1,4 @@
-import {
-  matchesSearch,
-  type Niche,
-  parseSkills,
-  SKILL_SEPARATORS,
-  skillKey,
-  skillList,
-  starterSkills,
-} from '@textile/contract';
+import { completeSkill, type Niche, SKILL_SEPARATORS, skillList } from '@textile/contract';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -14,18 +6,6 @@ import { Chip, Wrap } from '@/components/ui/Chip';
 import { Field, type FormBinding } from '@/components/ui/Field';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { t } from '@/i18n';
-
-const MAX_COMPLETIONS = 15;
-
-/** The niche's own terms, and once something is typed, those of every niche that hold it. */
-function completionsFor(typed: string, niche: Niche | undefined, chosen: readonly string[]): string[] {
-  const part = skillKey(typed);
-  const terms = [...(niche ? starterSkills[niche] : []), ...(part ? Object.values(starterSkills).flat() : [])];
-  const taken = new Set(chosen.map(skillKey));
-  return parseSkills(terms)
-    .filter((term) => !taken.has(skillKey(term)) && (skillKey(term).includes(part) || matchesSearch(term, typed)))
-    .slice(0, MAX_COMPLETIONS);
-}
 
 interface SkillsFieldProps {
   limit: number;
@@ -51,15 +31,17 @@ export function SkillsField<Values extends FieldValues, Output>({
     field.onChange(nextTyped ? [...nextTags, nextTyped] : nextTags);
   }
 
-  function add(text: string): void {
+  function add(text: string, stillTyped = ''): void {
     const { data, error } = skillList(limit).safeParse([...tags, text]);
-    if (data) update(data, '');
+    if (data) update(data, stillTyped);
     else setRefusal(error.issues[0]?.message);
   }
 
   function type(text: string): void {
     update(tags, text);
-    if (SKILL_SEPARATORS.test(text.slice(-1))) add(text);
+    // Of a pasted list, all but the last part is finished.
+    const parts = text.split(SKILL_SEPARATORS);
+    if (parts.length > 1) add(parts.slice(0, -1).join(','), parts.at(-1)?.trimStart());
   }
 
   return (
@@ -96,7 +78,9 @@ export function SkillsField<Values extends FieldValues, Output>({
             }
           />
         ))}
-        {completionsFor(typed, niche, tags).map((skill) => (
+      </Wrap>
+      <Wrap>
+        {completeSkill(typed, niche, tags).map((skill) => (
           <Chip
             key={skill}
             label={skill}
