@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { act, openApp, press, screen, server, waitFor } from './support';
 import { choosePhotos } from './support/fakes/imagePicker';
-import { pressInTray, tray } from './support/fakes/notifee';
+import notifee, { pressInTray, tray } from './support/fakes/notifee';
 
 /** The app fetches its account again once its socket has connected. */
 async function openConnected(member, path?) {
@@ -22,6 +22,12 @@ test('an invitation shows in the tray as plain text, and a tap opens its subject
   act(() => pressInTray([...tray.keys()][0]));
   expect(await screen.findByLabelText('Accept: Иван <b>')).toBeOnTheScreen();
   await waitFor(async () => expect(await server.send(mei, 'GET', '/notifications/unread')).toEqual({ count: 0 }));
+});
+
+test('a tap that starts the app opens the list', async () => {
+  notifee.getInitialNotification.mockResolvedValueOnce({ notification: { id: 'from an earlier run' } });
+  await openApp(await server.member('Mei'));
+  expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
 });
 
 test('signing out empties the tray', async () => {

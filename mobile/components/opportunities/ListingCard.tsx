@@ -6,9 +6,10 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { listingKeys } from '@/hooks/opportunities/useListings';
+import { Fact } from '@/components/ui/Fact';
 import { t } from '@/i18n';
 import { formatAgo } from '@/utils/dates';
-import { Fact, ListingSummary, SaveButton } from './ListingSummary';
+import { ListingSummary, SaveButton } from './ListingSummary';
 
 export function ListingCard({ listing }: { listing: Opportunity }): ReactNode {
   const client = useQueryClient();

@@ -1,7 +1,7 @@
 import { type ApplicationStatus, expiryOf, type Opportunity } from '@textile/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Fact } from '@/components/ui/Fact';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -10,18 +10,6 @@ import { t } from '@/i18n';
 import { formatDate, formatDateAndTime } from '@/utils/dates';
 import { nicheLabel } from '@/utils/labels';
 import { placeOf } from './labels';
-
-export function Fact({ icon, text, matches }: { icon: IconName; text: string; matches?: boolean }): ReactNode {
-  const tone = matches ? 'accent' : 'muted';
-  return (
-    <View className="flex-row gap-2">
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant={matches ? 'label' : 'detail'} tone={tone} className="flex-1 text-left">
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 export function ApplicationTag({ status }: { status: ApplicationStatus }): ReactNode {
   return <Tag label={t(`opportunities.applicationStatuses.${status}`)} highlighted={status === 'shortlisted'} />;

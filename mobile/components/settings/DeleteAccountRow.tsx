@@ -31,5 +31,12 @@ export function DeleteAccountRow(): ReactNode {
     };
     if (!isPending && (await confirm(question))) mutate();
   }
-  return <MenuRow destructive icon="trash-outline" label={t('settings.deleteAccount')} onPress={ask} />;
+  return (
+    <MenuRow
+      destructive
+      icon="trash-outline"
+      label={t(isPending ? 'settings.deleting' : 'settings.deleteAccount')}
+      onPress={ask}
+    />
+  );
 }

@@ -1,6 +1,6 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import type { Notice } from '@textile/contract';
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { useAccount } from '@/contexts/AccountScope';
@@ -23,7 +23,10 @@ export function useNoticeEvents(): void {
   useServerEvent('notification:update', () => void refresh());
 
   const isOnScreen = useEffectEvent((notice: Notice) => focusManager.isFocused() && path === subjectOf(notice));
-  const open = useEffectEvent((notice: Notice | undefined) => notice && openNotice(notice));
+  // The tray outlives the app, so a tap may be on something that an earlier run showed.
+  const open = useEffectEvent((notice: Notice | undefined) =>
+    notice ? openNotice(notice) : router.navigate('/notifications'),
+  );
 
   useEffect(() => {
     const gateway = createLocalGateway(transport);

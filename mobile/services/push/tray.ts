@@ -21,6 +21,9 @@ export async function openTray(onPress: (id: string) => void): Promise<Tray> {
   }
   const stopHearing = notifee.onForegroundEvent(hear);
   notifee.onBackgroundEvent(hear);
+  // A tap that started the app came before these listeners.
+  const launchedBy = (await notifee.getInitialNotification())?.notification.id;
+  if (launchedBy) onPress(launchedBy);
 
   return {
     async show(id, text) {

@@ -21,10 +21,11 @@ import { confirm } from '@/stores/dialog';
 import { newLocalId } from '@/utils/ids';
 import { goBack } from '@/utils/navigation';
 
-function DeleteEntry({ entry: { id, title } }: { entry: Experience }): ReactNode {
+function DeleteEntry({ entry: { id, title }, onDeleting }: { entry: Experience; onDeleting(): void }): ReactNode {
   const onSaved = useProfileSaved();
   const { mutate, isPending } = useMutation({
     mutationFn: () => call(profilesApi.deleteExperience, { params: { id } }),
+    onMutate: onDeleting,
     onSuccess(profile) {
       goBack();
       onSaved(profile);
@@ -57,8 +58,10 @@ function ExperienceForm({ entry }: { entry?: Experience }): ReactNode {
     entry
       ? call(profilesApi.editExperience, { params: { id: entry.id }, body })
       : call(profilesApi.addExperience, { body: { ...body, localId } });
+  // The reset keeps the form from asking about unsaved changes to an entry that is going.
+  const footer = entry && <DeleteEntry entry={entry} onDeleting={() => form.reset()} />;
   return (
-    <EditForm form={form} save={save} footer={entry && <DeleteEntry entry={entry} />}>
+    <EditForm form={form} save={save} footer={footer}>
       <FormField control={control} name="title" label={t('profile.jobTitle')} icon="briefcase-outline" />
       <FormField control={control} name="organisation" label={t('profile.organisation')} icon="business-outline" />
       <DateField control={control} name="startDate" label={t('profile.startDate')} />

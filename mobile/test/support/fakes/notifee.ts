@@ -13,6 +13,7 @@ export default {
   requestPermission: jest.fn(async () => ({ authorizationStatus: 1 })),
   displayNotification: async (notification) => void tray.set(notification.id, notification),
   cancelAllNotifications: async () => tray.clear(),
+  getInitialNotification: jest.fn(async () => null),
   onBackgroundEvent() {},
   onForegroundEvent(listener) {
     listeners.add(listener);
