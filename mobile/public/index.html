@@ -25,6 +25,9 @@
       #root {
         display: flex;
       }
+      [data-initials]::before {
+        content: attr(data-initials);
+      }
     </style>
   </head>
   <body>

@@ -35,7 +35,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { text, icon, tone = isUnread ? 'ink' : 'muted' } = previewOf(conversation, unsent, typed);
   const line = Array.from(text.replace(/\s+/g, ' ')).slice(0, 120).join('');
   const stamp = formatStamp(lastInTouchAt);
-  const spoken = [labelWithCount(member.name, unreadCount), readOnly && t('chat.readOnly'), line, stamp];
+  const spoken = [member.name, stamp, labelWithCount(line, unreadCount), readOnly && t('chat.readOnly')];
 
   return (
     <Pressable
@@ -44,10 +44,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       onPress={() => router.push(`/conversation/${id}`)}
       className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
     >
-      <View>
-        <Avatar person={member} />
-        <Badge count={unreadCount} className="absolute -right-0.5 -top-0.5" />
-      </View>
+      <Avatar person={member} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-1.5">
           <Text variant={isUnread ? 'unread' : 'name'} numberOfLines={1} className="shrink">
@@ -67,7 +64,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           <Text variant={isUnread ? 'label' : 'detail'} tone={tone} numberOfLines={1} className="flex-1 text-left">
             {line}
           </Text>
-          {isUnread && <View className="ml-1 h-2 w-2 rounded-full bg-brand" />}
+          <Badge count={unreadCount} className="ml-1" />
         </View>
       </View>
     </Pressable>

@@ -55,6 +55,7 @@ export function MessageList({ conversation, unread }: { conversation: Conversati
         ref={list}
         testID="thread"
         inverted
+        tabIndex={0}
         data={threadRows(user.id, messages, unsent, unread)}
         renderItem={({ item }) => <Bubble row={item} />}
         ListFooterComponent={top}

@@ -32,7 +32,7 @@ export function ThreadHeader({ conversation: { member, blocked } }: { conversati
   const identity = (
     <Pressable
       role="link"
-      aria-label={member.name}
+      aria-label={[member.name, member.headline].filter(Boolean).join(', ')}
       disabled={blocked}
       onPress={openProfile}
       className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"

@@ -21,12 +21,7 @@ import { editPrivateNote } from './PrivateNoteForm';
 function Mutuals({ id, details: { mutuals, mutualCount } }: { id: string; details: Details }): ReactNode {
   const title = t('connections.mutualCount', { count: mutualCount });
   return (
-    <Pressable
-      role="link"
-      aria-label={title}
-      onPress={() => router.push(`/mutual-connections/${id}`)}
-      className="active:opacity-60"
-    >
+    <Pressable role="link" onPress={() => router.push(`/mutual-connections/${id}`)} className="active:opacity-60">
       <Card className="flex-row items-center">
         <View className="flex-row pl-2">
           {mutuals.map((person) => (

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 
 export function FindContactsRow(): ReactNode {
   return (
-    <View className="px-5">
+    <View className="px-5 py-1">
       <MenuRow
         leadsOn
         icon="book-outline"

@@ -1,11 +1,14 @@
 import type { Person } from '@textile/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Initials } from './Initials';
 import { Picture } from './Picture';
-import { Text } from './Text';
 
 function initialsOf(name: string): string {
-  const letters = name.split(' ').flatMap((word) => /[\p{L}\p{N}]\p{M}*/u.exec(word) ?? []);
+  const letters = name
+    .normalize()
+    .split(' ')
+    .flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
   const [first = ''] = letters;
   // Two letters of a script without capitals would join up, or read as a word.
   const hasCapitals = first.toUpperCase() !== first.toLowerCase();
@@ -25,14 +28,13 @@ export function Avatar({
       className="items-center justify-center overflow-hidden rounded-full bg-tint"
       style={{ width: size, height: size }}
     >
-      <Text
+      <Initials
+        letters={initialsOf(person?.name ?? '')}
         variant="heading"
         tone="accent"
         allowFontScaling={false}
         style={{ fontSize: size * 0.36, lineHeight: size * 0.6 }}
-      >
-        {initialsOf(person?.name ?? '')}
-      </Text>
+      />
       {person?.photoUrl ? <Picture url={person.photoUrl} label="" style={StyleSheet.absoluteFill} /> : null}
     </View>
   );

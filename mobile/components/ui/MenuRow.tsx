@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, type PressableProps, ScrollView, View } from 'react-native';
 import { closeSheet, openSheet } from '@/stores/sheet';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -12,18 +12,20 @@ export interface MenuItem {
   destructive?: boolean;
 }
 
-const ROW = 'min-h-12 flex-row items-center gap-3 py-1 active:opacity-60';
+type RowProps = Omit<MenuItem, 'onPress'> & { control: PressableProps; children?: ReactNode };
 
-function RowContent({ icon, label, detail, destructive }: Omit<MenuItem, 'onPress'>): ReactNode {
+/** The control lies over the row and not around it, so that screen readers reach the detail too. */
+function Row({ icon, label, detail, destructive, control, children }: RowProps): ReactNode {
   return (
-    <>
+    <View className="min-h-12 flex-row items-center gap-3 py-1">
+      <Pressable aria-label={label} className="absolute inset-0 z-10 rounded-xl active:bg-muted/10" {...control} />
       <View
         className={`h-9 w-9 items-center justify-center rounded-full ${destructive ? 'bg-danger/10' : 'bg-brand/10'}`}
       >
         <Icon name={icon} size={18} tone={destructive ? 'danger' : 'accent'} />
       </View>
       <View className="flex-1">
-        <Text variant="name" tone={destructive ? 'danger' : 'ink'}>
+        <Text aria-hidden variant="name" tone={destructive ? 'danger' : 'ink'}>
           {label}
         </Text>
         {detail ? (
@@ -32,17 +34,17 @@ function RowContent({ icon, label, detail, destructive }: Omit<MenuItem, 'onPres
           </Text>
         ) : null}
       </View>
-    </>
+      {children}
+    </View>
   );
 }
 
 /** `leadsOn` adds the arrow of a row that opens another screen. */
 export function MenuRow({ onPress, leadsOn, ...item }: MenuItem & { leadsOn?: boolean }): ReactNode {
   return (
-    <Pressable role="button" aria-label={item.label} onPress={() => onPress()} className={ROW}>
-      <RowContent {...item} />
+    <Row {...item} control={{ role: 'button', onPress: () => onPress() }}>
       {leadsOn && <Icon name="chevron-forward" size={18} />}
-    </Pressable>
+    </Row>
   );
 }
 
@@ -52,20 +54,13 @@ export function SwitchRow({
   ...item
 }: Omit<MenuItem, 'onPress'> & { value: boolean; onChange(value: boolean): void }): ReactNode {
   return (
-    <Pressable
-      role="switch"
-      aria-label={item.label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      className={ROW}
-    >
-      <RowContent {...item} />
+    <Row {...item} control={{ role: 'switch', 'aria-checked': value, onPress: () => onChange(!value) }}>
       <View
         className={`h-7 w-12 justify-center rounded-full px-1 ${value ? 'items-end bg-accent' : 'items-start bg-muted/60'}`}
       >
         <View className="h-5 w-5 rounded-full bg-card" />
       </View>
-    </Pressable>
+    </Row>
   );
 }
 

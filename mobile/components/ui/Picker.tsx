@@ -91,9 +91,7 @@ export function PickerField<Value>({
         className={`${fieldBox(error)} active:opacity-70`}
       >
         <Icon name={icon} size={18} />
-        <Text tone={chosen ? 'ink' : 'muted'} className="flex-1 py-3">
-          {chosen ?? t('common.choose')}
-        </Text>
+        <Text className="flex-1 py-3">{chosen}</Text>
         <View className="pr-2.5">
           <Icon name="chevron-down" size={18} />
         </View>
