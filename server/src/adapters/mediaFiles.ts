@@ -1,11 +1,19 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Config } from '../config';
 
 export interface MediaFiles {
   folder: string;
+  /** The file appears whole or not at all, so that a backup never copies half of one. */
   save(name: string, content: Buffer): Promise<void>;
   remove(names: readonly string[]): Promise<void>;
+}
+
+/** Makes the folder's entries outlast a power cut. Windows cannot sync a folder. */
+async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
 }
 
 export async function openMediaFiles(config: Config): Promise<MediaFiles> {
@@ -14,13 +22,14 @@ export async function openMediaFiles(config: Config): Promise<MediaFiles> {
   return {
     folder,
     async save(name, content) {
-      await writeFile(path.join(folder, name), content, { flush: true });
-      // The file's entry in its folder must outlast a power cut too. Windows cannot sync a folder.
-      if (process.platform === 'win32') return;
-      const handle = await open(folder);
-      await handle.sync().finally(() => handle.close());
+      const file = path.join(folder, name);
+      await writeFile(`${file}.part`, content, { flush: true });
+      await rename(`${file}.part`, file);
+      await syncFolder(folder);
     },
-    remove: async (names) =>
-      void (await Promise.all(names.map((name) => rm(path.join(folder, name), { force: true })))),
+    async remove(names) {
+      const files = names.flatMap((name) => [name, `${name}.part`]);
+      await Promise.all(files.map((file) => rm(path.join(folder, file), { force: true })));
+    },
   };
 }

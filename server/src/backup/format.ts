@@ -8,6 +8,7 @@ export const manifestSchema = z.object({
   schema: z.string(),
   rowCounts: z.record(z.string(), z.int()),
   images: z.int(),
+  imageBytes: z.int(),
 });
 export type Manifest = z.output<typeof manifestSchema>;
 
@@ -15,3 +16,7 @@ export const manifestIn = (folder: string): string => path.join(folder, 'manifes
 export const mediaIn = (folder: string): string => path.join(folder, 'media');
 /** One JSON object a line. */
 export const tableIn = (folder: string, table: string): string => path.join(folder, `${table}.jsonl`);
+
+/** JSON leaves Unicode's own line separators as they are, and newer versions of Node end a line at them. */
+export const lineOf = (row: object): string =>
+  `${JSON.stringify(row).replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029')}\n`;

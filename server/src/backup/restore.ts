@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { sql } from 'kysely';
@@ -49,8 +49,11 @@ export async function restore(db: Database, mediaFiles: MediaFiles, folder: stri
   const manifest = await readManifest(folder);
   const damaged = (part: string): SetupError =>
     new SetupError(`The backup is damaged: ${part} is not whole. Nothing was restored.`);
-  const images = await readdir(mediaIn(folder)).catch((): string[] => []);
-  if (images.length < manifest.images) throw damaged('media');
+  // A file manager may have left hidden files of its own.
+  const images = (await readdir(mediaIn(folder)).catch((): string[] => [])).filter((name) => !name.startsWith('.'));
+  let imageBytes = 0;
+  for (const name of images) imageBytes += (await stat(path.join(mediaIn(folder), name))).size;
+  if (images.length < manifest.images || imageBytes < manifest.imageBytes) throw damaged('media');
 
   await refuseUnlessEmpty(db);
   if ((await appliedSteps(db)).some((step) => step > manifest.schema)) {
