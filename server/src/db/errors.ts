@@ -5,11 +5,11 @@ export function isMissingReference(error: unknown): boolean {
 }
 
 const OUTAGE_CODE =
-  /^(E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH|NOSPC)|(08|53|57)\w{3}|SQLITE_(FULL|BUSY|IOERR)\w*)$/;
+  /^(E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH|NOSPC)|(08|53|57)\w{3}|25006|25P03|SQLITE_(FULL|BUSY|IOERR)\w*)$/;
 // pg gives these no code.
 const OUTAGE_MESSAGE = /Connection terminated|when trying to connect|not queryable|Query read timeout/;
 
-/** True when the database is out of reach, out of room or shutting down. */
+/** True when the database is out of reach, out of room, shutting down or left read-only by a failover. */
 export function isOutage(error: unknown): boolean {
   const { code, message } = error as { code?: string; message?: string };
   return OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message ?? '');

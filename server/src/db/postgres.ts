@@ -19,6 +19,7 @@ const dialect: Dialect = {
 
 const MAX_PREPARED_STATEMENTS = 1000;
 const QUERY_TIMEOUT = 30 * SECOND;
+const ALWAYS_BRIEF = /^(begin|commit|rollback|select 1)$/;
 const LOCK = 'select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) as name';
 
 export function openPostgres(url: string, log: Logger): Engine {
@@ -32,6 +33,7 @@ export function openPostgres(url: string, log: Logger): Engine {
     types,
     max: 16,
     connectionTimeoutMillis: 5 * SECOND,
+    keepAlive: true,
     options: '-c jit=off',
   });
   // An unheard error event would end the process. The query in flight fails by itself.
@@ -51,12 +53,12 @@ export function openPostgres(url: string, log: Logger): Engine {
     let fault: unknown;
     async function run(text: string, values: unknown[]): Promise<pg.QueryResult> {
       if (fault) throw fault;
-      // Statements without parameters, a migration's among them, may take as long as they need.
+      // Other statements without parameters, a migration's among them, may take as long as they need.
       const statement = {
         name: nameOf(text, values),
         text,
         values,
-        query_timeout: values.length > 0 ? QUERY_TIMEOUT : undefined,
+        query_timeout: values.length > 0 || ALWAYS_BRIEF.test(text) ? QUERY_TIMEOUT : undefined,
       };
       try {
         return await client.query(statement);
@@ -66,7 +68,10 @@ export function openPostgres(url: string, log: Logger): Engine {
       }
     }
     // After an outage the connection may be halfway through a transaction, so it is closed and not reused.
-    return { query: run as unknown as PostgresPoolClient['query'], release: () => client.release(Boolean(fault)) };
+    return {
+      query: run as unknown as PostgresPoolClient['query'],
+      release: (discard?: boolean) => client.release(discard || Boolean(fault)),
+    };
   }
 
   const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });

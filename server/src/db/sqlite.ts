@@ -39,7 +39,8 @@ async function commitTogether(query: Kysely<Tables>, jobs: Job[]): Promise<void>
           const result = await job.work(tx);
           answers.push(() => job.resolve(result));
         } catch (error) {
-          await tx.executeQuery(CompiledQuery.raw('rollback to job'));
+          // A full disk ends the whole transaction, and is then the reason to give to every job.
+          await tx.executeQuery(CompiledQuery.raw('rollback to job')).catch(() => Promise.reject(error));
           answers.push(() => job.reject(error));
         }
         await tx.executeQuery(CompiledQuery.raw('release job'));
