@@ -25,10 +25,12 @@ const settingsSchema = z.object({
   TRUST_PROXY: list
     .pipe(
       z.array(
-        z.union(
-          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-          'Expected the addresses of your proxies, such as 127.0.0.1 or 10.0.0.0/8',
-        ),
+        z
+          .union(
+            [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+            'Expected the addresses of your proxies, such as 127.0.0.1 or 10.0.0.0/8',
+          )
+          .refine((range) => !range.endsWith('/0'), 'A range of /0 would let any client choose its own address'),
       ),
     )
     .default([]),

@@ -6,6 +6,7 @@ import { createLimits } from './adapters/limits';
 import { createLog } from './adapters/log';
 import { createMailer, type Mailer } from './adapters/mail';
 import { openMediaFiles } from './adapters/mediaFiles';
+import { repeat } from './adapters/repeat';
 import type { Config } from './config';
 import type { Context } from './context';
 import { migrate } from './db/migrate';
@@ -14,8 +15,10 @@ import { loadSecret } from './db/secrets';
 import type { Engine } from './db/store';
 import { features } from './features';
 import { createApp } from './http/app';
+import { stopListening } from './http/stopListening';
 import { joinCluster } from './realtime/cluster';
 import { eventsOn, type SocketServer } from './realtime/events';
+import { watchSessions } from './realtime/sessionWatch';
 import { serveSockets } from './realtime/socketRouter';
 
 export interface ServerOptions {
@@ -68,7 +71,8 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
     for (const feature of features)
       await feature.sweep?.(ctx).catch((err: unknown) => log.error({ err }, 'A sweep failed'));
   }
-  const sweeper = setInterval(() => void sweep(), MINUTE).unref();
+  const stopSweeping = repeat(MINUTE, sweep);
+  const stopWatching = cluster && watchSessions(io, ctx);
 
   return {
     ctx,
@@ -80,13 +84,10 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
       return address;
     },
     async close() {
-      clearInterval(sweeper);
       // Dropping the transports, and not the sockets, tells clients to come back.
       io.use((_, next) => next(new Error('unavailable')));
       io.engine.close();
-      // A call that is under way leaves its connection open once answered, and closing would wait for that.
-      const closer = setInterval(() => app.server.closeIdleConnections(), 50);
-      await app.close().finally(() => clearInterval(closer));
+      await Promise.all([stopListening(app), stopSweeping(), stopWatching?.()]);
       await cluster?.leave();
       await db.close();
     },

@@ -6,6 +6,8 @@ import { SetupError } from '../config';
 import type { SocketServer } from './events';
 
 const STREAM = 'textile-network:events';
+/** Each sweep renews it, so the stream goes once every server has stopped. */
+const STREAM_LIFETIME = 3 * MINUTE;
 
 /** This server's tie, through Redis, to the others on the same database. */
 export interface Cluster {
@@ -58,6 +60,7 @@ export async function joinCluster(url: string, io: SocketServer, log: Logger): P
       // An event's id is a time by Redis's clock.
       const [seconds] = await counters.time();
       await counters.xtrim(STREAM, 'MINID', Number(seconds) * SECOND - MINUTE);
+      await counters.pexpire(STREAM, STREAM_LIFETIME);
     },
     async leave() {
       for (const client of [counters, events]) client.off('close', follow);
@@ -65,7 +68,7 @@ export async function joinCluster(url: string, io: SocketServer, log: Logger): P
       counters.disconnect();
       // Quitting sends the last events first, but would wait for ever on a Redis that is away.
       if (isCutOff) events.disconnect();
-      else await events.quit();
+      else await Promise.all([events.pexpire(STREAM, STREAM_LIFETIME), events.quit()]);
     },
   };
 }
