@@ -66,7 +66,14 @@ export function openSqlite(file: string): Engine {
   });
   const query = new Kysely<Tables>({
     dialect: new AtomicSqliteDialect({
-      database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
+      database: {
+        prepare: (text) => statements.memo(text),
+        close: () => connection.close(),
+        // How Kysely learns that a failure has ended the transaction.
+        get inTransaction() {
+          return connection.inTransaction;
+        },
+      },
     }),
   });
 
