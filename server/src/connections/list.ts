@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { cutPage, pastPosition, readCursor, textAndId, timeAndId } from '../db/paging';
 import type { Store } from '../db/store';
 import { memberColumns, presentMember } from '../members';
-import { amongConnectionsOf } from './conditions';
+import { amongConnectionsOf, connectedTo } from './conditions';
 import { presentConnection } from './present';
 import { pairOf, relationshipIn } from './rules';
 
@@ -39,20 +39,25 @@ function matching({ dialect }: Store, userId: string, q: string): Expression<Sql
   return sql`${sql.join([sql`true`, ...tests], sql` and `)}`;
 }
 
+/** Conversations outlast connections. A plain page tests its few rows, and a search may have to test them all. */
+function threadsMatching(store: Store, userId: string, q: string): Expression<SqlBool> {
+  const other = 'conversation_members.otherId';
+  return q ? amongConnectionsOf(userId, other, matching(store, userId, q)) : sql`${connectedTo(userId, other)} is true`;
+}
+
 async function chooseMembers(
   store: Store,
   userId: string,
   { sort, q = '', only = sql`true`, cursor, limit }: Choice,
 ): Promise<Page<{ otherId: string }>> {
   const { table, columns, direction, shape } = SORTS[sort];
-  const matches = matching(store, userId, q);
   const { rows } = await sql<{ otherId: string; sortKey: string | number; tieKey: string }>`
     select "otherId", ${sql.ref(columns[0])} as "sortKey", ${sql.ref(columns[1])} as "tieKey"
     from ${sql.table(table)}
     where "userId" = ${userId}
       and ${pastPosition(columns, direction, readCursor<[string | number, string]>(cursor, shape))}
       and ${only}
-      and ${table === 'connection_edges' ? matches : amongConnectionsOf(userId, 'otherId', matches)}
+      and ${table === 'connection_edges' ? matching(store, userId, q) : threadsMatching(store, userId, q)}
     order by "sortKey" ${sql.raw(direction)}, "tieKey" ${sql.raw(direction)}
     limit ${limit + 1}`.execute(store.query);
   return cutPage(rows, limit, (row) => [row.sortKey, row.tieKey]);
