@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countrySchema } from './countries';
-import { endpoints, pageOf, pageQuery } from './endpoint';
+import { endpoints, filterBy, pageOf, pageQuery } from './endpoint';
 import { id, searchText } from './fields';
 import { memberSchema } from './members';
 import { nicheSchema } from './niches';
@@ -9,13 +9,10 @@ export const MAX_HASHES_PER_CALL = 1000;
 export const MAX_STORED_HASHES = 10_000;
 export const MAX_HASHES_PER_DAY = 20_000;
 
-/** A filter left empty, as in `?niche=`, is no filter. */
-const unlessEmpty = (value: string | undefined): string | undefined => value || undefined;
-
 export const memberSearchSchema = pageQuery.extend({
   q: searchText.optional().describe('Parts of a name, in any order'),
-  niche: z.preprocess(unlessEmpty, nicheSchema.optional()).optional(),
-  country: z.preprocess(unlessEmpty, countrySchema.optional()).optional(),
+  niche: filterBy(nicheSchema),
+  country: filterBy(countrySchema),
   skill: searchText.optional().describe('A skill, or several with commas, of which a member must have all'),
 });
 export type MemberSearchQuery = z.output<typeof memberSearchSchema>;

@@ -48,6 +48,14 @@ export const pageQuery = z.object({
 });
 export type PageQuery = z.output<typeof pageQuery>;
 
+/** A list's filter. One that is left out or sent empty, as in `?niche=`, is off. */
+export function filterBy<T extends z.ZodType>(
+  schema: T,
+): z.ZodOptional<z.ZodType<z.output<T> | undefined, z.input<T> | ''>> {
+  const filter = z.preprocess((given) => (given === '' ? undefined : given), schema.optional());
+  return (filter as z.ZodType<z.output<T> | undefined, z.input<T> | ''>).optional();
+}
+
 export interface Page<T> {
   items: T[];
   nextCursor: string | null;

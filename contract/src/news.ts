@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoints, pageOf, pageQuery } from './endpoint';
+import { endpoints, filterBy, pageOf, pageQuery } from './endpoint';
 import { id, idempotencyKey, idParams, line, text, timestamp, webLink } from './fields';
 import { mediaUrlSchema } from './media';
 import { niches, nicheSchema } from './niches';
@@ -46,7 +46,7 @@ export const newsApi = endpoints({
     summary: 'Published news with its full text, newest first',
     method: 'GET',
     path: '/news',
-    query: pageQuery.extend({ niche: z.preprocess((given) => given || undefined, nicheSchema.optional()) }),
+    query: pageQuery.extend({ niche: filterBy(nicheSchema) }),
     response: pageOf(newsItemSchema),
   },
   get: { summary: 'A published item', method: 'GET', path: '/news/:id', params: idParams, response: newsItemSchema },

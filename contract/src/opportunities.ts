@@ -2,7 +2,7 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import { countrySchema } from './countries';
-import { endpoints, pageOf, pageQuery } from './endpoint';
+import { endpoints, filterBy, pageOf, pageQuery } from './endpoint';
 import { day, id, idempotencyKey, idParams, line, text, timestamp } from './fields';
 import { memberSchema, personSchema } from './members';
 import { nicheSchema } from './niches';
@@ -82,17 +82,10 @@ export const opportunitySchema = z
   .meta({ id: 'Opportunity' });
 export type Opportunity = z.output<typeof opportunitySchema>;
 
-/** A filter that is sent empty, as in `?kind=&country=`, is off. */
-function filter<Schema extends z.ZodType>(
-  schema: Schema,
-): z.ZodOptional<z.ZodUnion<readonly [Schema, z.ZodType<undefined, ''>]>> {
-  return z.union([schema, z.literal('').transform(() => undefined) as z.ZodType<undefined, ''>]).optional();
-}
-
 const forYouQuery = pageQuery.extend({
-  kind: filter(opportunityKindSchema),
-  country: filter(countrySchema),
-  remote: filter(z.stringbool()),
+  kind: filterBy(opportunityKindSchema),
+  country: filterBy(countrySchema),
+  remote: filterBy(z.stringbool()),
 });
 export type ForYouQuery = z.output<typeof forYouQuery>;
 

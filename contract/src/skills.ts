@@ -29,10 +29,23 @@ export function skillList(limit: number): z.ZodArray<z.ZodString> {
     .refine((labels) => labels.length <= limit, problem('too_many_skills', { limit }));
 }
 
+const MAX_REMEMBERED_KEYS = 20_000;
+const rememberedKeys = new Map<string, string>();
+
+/** `skillKey` for saved labels, which recur. Not for raw input, whose size has no bound. */
+export function savedSkillKey(label: string): string {
+  let key = rememberedKeys.get(label);
+  if (key === undefined) {
+    if (rememberedKeys.size >= MAX_REMEMBERED_KEYS) rememberedKeys.clear();
+    rememberedKeys.set(label, (key = skillKey(label)));
+  }
+  return key;
+}
+
 /** The labels in `theirs` that name a skill which is also in `mine`. */
 export function sharedSkills(mine: readonly string[], theirs: readonly string[]): string[] {
-  const myKeys = new Set(mine.map(skillKey));
-  return theirs.filter((label) => myKeys.has(skillKey(label)));
+  const myKeys = new Set(mine.map(savedSkillKey));
+  return theirs.filter((label) => myKeys.has(savedSkillKey(label)));
 }
 
 export const NICHE_POINTS = 2;

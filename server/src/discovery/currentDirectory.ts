@@ -1,6 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { skillKey } from '@textile/contract';
-import { LRUCache } from 'lru-cache';
+import { savedSkillKey } from '@textile/contract';
 import type { Context } from '../context';
 import { pastPosition } from '../db/paging';
 import type { Store } from '../db/store';
@@ -10,11 +9,9 @@ const BATCH_SIZE = 500;
 const MAX_WASTE = 0.5;
 const BEFORE_ANY_SAVE = -1;
 
-const keysOfLabels = new LRUCache<string, string>({ max: 20_000, memoMethod: (label) => skillKey(label) });
-
 /** The keys of a profile's `skills` column. */
 export function skillKeysIn(skills: string): Set<string> {
-  return new Set((JSON.parse(skills) as string[]).map((label) => keysOfLabels.memo(label)));
+  return new Set((JSON.parse(skills) as string[]).map(savedSkillKey));
 }
 
 async function readProfilesInto(directory: Directory, { query }: Store, afterRevision: number): Promise<void> {
