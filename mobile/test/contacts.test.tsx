@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { openApp, press, screen, server } from './support';
+import { closeApp, openApp, press, screen, server, waitFor } from './support';
 import { Contact, phone, requestPermissionsAsync } from './support/fakes/contacts';
 
 const contactCalls = async () => (await server.calls()).filter(({ call }) => call.includes('/api/contacts'));
@@ -65,4 +65,28 @@ test('limited access says so, and leads to settings', async () => {
   await press('Continue');
   expect(await screen.findByText(/You shared only some contacts/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Open settings')).toBeOnTheScreen();
+});
+
+test('a retry sends only what is left, and a later visit shows the matches with no upload', async () => {
+  const crowd = Array.from({ length: 1000 }, (_, at) => contact('Buyer', `${at}@buyers.example`));
+  Object.assign(phone, { access: 'full', contacts: [...crowd, contact('Late', 'late@mill.example')] });
+  const member = await server.member('Ståle');
+  const before = (await contactCalls()).length;
+  const batchSizes = async () => (await contactCalls()).slice(before).flatMap(({ body }) => body?.hashes.length ?? []);
+  await server.inject({ call: 'POST /api/contacts/match', times: 1 });
+  await server.inject({ call: 'POST /api/contacts/match', effect: 'drop', times: 1 });
+  await openApp(member, '/find-contacts');
+  await press('Continue');
+  await screen.findByText("You're offline");
+  await press('Try again');
+  await waitFor(async () =>
+    expect(await server.send(member, 'GET', '/contacts/settings')).toMatchObject({ storedHashes: 1001 }),
+  );
+
+  await closeApp();
+  await server.member('Late Joiner', { email: 'late@mill.example' });
+  await openApp(member, '/find-contacts');
+  await press('See matches from last time');
+  expect(await screen.findByLabelText('Connect: Late Joiner')).toBeOnTheScreen();
+  expect(await batchSizes()).toEqual([1000, 1, 1]);
 });

@@ -1,12 +1,12 @@
 import { discoveryApi, MAX_HASHES_PER_DAY } from '@textile/contract';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ShareProfileButton } from '@/components/connections/ShareProfileButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
-import { type Progress, useContactUpload } from '@/hooks/discovery/useContactMatching';
+import { CONTACT_MATCHES_KEY, type Progress, useContactUpload } from '@/hooks/discovery/useContactMatching';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { CallFailure, describeFailure } from '@/services/api/failure';
@@ -31,18 +31,30 @@ function Checking({ progress }: { progress?: Progress }): ReactNode {
   );
 }
 
-/** Shown only once the member has allowed access. */
-export function ContactMatches({ isLimited }: { isLimited: boolean }): ReactNode {
+/** The members who match the stored hashes. */
+export function ContactMatches({ header }: { header?: ReactElement }): ReactNode {
+  const matches = usePagedQuery(CONTACT_MATCHES_KEY, discoveryApi.contactMatches, { query: {} });
+  return (
+    <PagedList
+      query={matches}
+      shape="people"
+      keyOf={({ id }) => id}
+      renderItem={(member) => <MemberRow member={member} />}
+      header={header}
+      empty={
+        <EmptyState icon="book-outline" title={t('discovery.noContactsTitle')} message={t('discovery.noContactsHelp')}>
+          <ShareProfileButton />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+/** Uploads, then shows the matches. Shown only once the member has agreed and allowed access. */
+export function ContactCheck({ isLimited }: { isLimited: boolean }): ReactNode {
   const { progress, isDone, error, retry } = useContactUpload();
   // After a failure, the batches that did arrive still have their matches.
-  const isOver = isDone || Boolean(error);
-  const matches = usePagedQuery(
-    ['network', 'contact-matches'],
-    discoveryApi.contactMatches,
-    { query: {} },
-    { enabled: isOver },
-  );
-  if (!isOver) return <Checking progress={progress} />;
+  if (!isDone && !error) return <Checking progress={progress} />;
 
   const notices = (
     <View className="gap-1 px-4 pt-3">
@@ -60,18 +72,5 @@ export function ContactMatches({ isLimited }: { isLimited: boolean }): ReactNode
       )}
     </View>
   );
-  return (
-    <PagedList
-      query={matches}
-      shape="people"
-      keyOf={({ id }) => id}
-      renderItem={(member) => <MemberRow member={member} />}
-      header={notices}
-      empty={
-        <EmptyState icon="book-outline" title={t('discovery.noContactsTitle')} message={t('discovery.noContactsHelp')}>
-          <ShareProfileButton />
-        </EmptyState>
-      }
-    />
-  );
+  return <ContactMatches header={notices} />;
 }

@@ -1,25 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { discoveryApi } from '@textile/contract';
 import type { ReactNode } from 'react';
 import { Section } from '@/components/ui/Card';
 import { MenuRow, SwitchRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
-import { useToggles } from '@/hooks/useToggles';
+import { CONTACT_MATCHES_KEY, useContactSettings } from '@/hooks/discovery/useContactMatching';
 import { t } from '@/i18n';
 import { call } from '@/services/api/client';
 import { describeFailure } from '@/services/api/failure';
 import { showToast } from '@/stores/toast';
 
 export function ContactSettings(): ReactNode {
-  const { data, error, refetch, change } = useToggles(
-    ['contact-settings'],
-    () => call(discoveryApi.contactSettings),
-    (body: { findable: boolean }) => call(discoveryApi.setFindable, { body }),
-  );
+  const client = useQueryClient();
+  const { data, error, refetch, change } = useContactSettings();
   const clear = useMutation({
     mutationFn: () => call(discoveryApi.clearContacts),
     onSuccess() {
       showToast(t('discovery.cleared'));
+      client.removeQueries({ queryKey: CONTACT_MATCHES_KEY });
       void refetch();
     },
   });

@@ -24,7 +24,11 @@ export function useDismissal(memberId: string): (isDismissed: boolean) => void {
     scope: { id: `dismissal:${memberId}` },
     mutationFn: (isDismissed: boolean) =>
       call(isDismissed ? discoveryApi.dismiss : discoveryApi.undoDismiss, { params: { memberId } }),
-    onMutate: show,
+    async onMutate(isDismissed) {
+      // A page that is on its way would bring the old cards back with it.
+      await client.cancelQueries({ queryKey: KEY });
+      show(isDismissed);
+    },
     onError: (_, isDismissed) => show(!isDismissed),
   }).mutate;
 }
