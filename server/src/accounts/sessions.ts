@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, MINUTE } from '../adapters/clock';
 import type { Context } from '../context';
+import { sharedRead } from '../db/sharedRead';
 import { flag, type Store, type Transaction } from '../db/store';
 import { Refusal } from '../refusal';
 
@@ -35,14 +36,20 @@ export async function authenticate(ctx: Context, token: string | undefined): Pro
   return resumeSession(ctx, sessionIdOf(token));
 }
 
+const readSessions = sharedRead(
+  ({ query, dialect }: Store, ids: readonly string[]) =>
+    query
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('profiles', 'profiles.userId', 'sessions.userId')
+      .select(['sessions.id', 'sessions.userId', 'sessions.lastUsedAt', 'users.email', 'profiles.userId as profileId'])
+      .where(dialect.among('sessions.id', ids))
+      .execute(),
+  (session) => session.id,
+);
+
 export async function resumeSession(ctx: Context, sessionId: string): Promise<Caller> {
-  const session = await ctx.db.query
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('profiles', 'profiles.userId', 'sessions.userId')
-    .select(['sessions.userId', 'sessions.lastUsedAt', 'users.email', 'profiles.userId as profileId'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+  const [session] = await readSessions(ctx.db, [sessionId]);
   if (!session) throw new Refusal('unauthenticated');
 
   const now = ctx.clock.now();

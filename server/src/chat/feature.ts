@@ -2,7 +2,7 @@ import { chatApi, readThreadSchema, sendMessageSchema } from '@textile/contract'
 import type { Limit } from '../adapters/limits';
 import type { Feature } from '../feature';
 import { Refusal } from '../refusal';
-import { inBatches } from './batches';
+import { inBatches } from '../db/batches';
 import { listConversations, loadConversation } from './conversations';
 import { leaveConversations } from './deletion';
 import { listMessages } from './history';

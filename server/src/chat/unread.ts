@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context';
 import type { Store } from '../db/store';
-import { inBatches } from './batches';
+import { inBatches } from '../db/batches';
 
 /** One member's side of one conversation. */
 export interface Side {

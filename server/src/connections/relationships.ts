@@ -1,5 +1,6 @@
 import type { Relationship } from '@textile/contract';
 import type { Context } from '../context';
+import { sharedRead } from '../db/sharedRead';
 import type { Store, Transaction } from '../db/store';
 import { otherSide, pairOf, relationshipIn } from './rules';
 import type { ConnectionRow } from './tables';
@@ -10,19 +11,30 @@ export function loadHistory({ query }: Store, a: string, b: string): Promise<Con
   return query.selectFrom('connections').selectAll().where('pair', '=', pairOf(a, b)).execute();
 }
 
+const readDealings = sharedRead(
+  ({ query, dialect }: Store, pairs: readonly string[]) =>
+    query
+      .selectFrom('connections')
+      .select(['id', 'pair', 'requesterId', 'status', 'conversationId', 'createdAt', 'respondedAt'])
+      .where(dialect.among('pair', pairs))
+      .execute(),
+  (row) => row.pair,
+);
+
 /** Loads, in one query, where the viewer stands with each of the members. */
 export async function loadRelationships(
   ctx: Context,
-  { query, dialect }: Store,
+  store: Store,
   viewerId: string,
   memberIds: readonly string[],
 ): Promise<(memberId: string) => Relationship> {
   const pairs = memberIds.map((memberId) => pairOf(viewerId, memberId));
-  const rows = await query.selectFrom('connections').selectAll().where(dialect.among('pair', pairs)).execute();
+  const rows = await readDealings(store, pairs);
   const now = ctx.clock.now();
   return (memberId) => {
     if (memberId === viewerId) return { state: 'self' };
-    const history = rows.filter((row) => row.requesterId === memberId || row.addresseeId === memberId);
+    const pair = pairOf(viewerId, memberId);
+    const history = rows.filter((row) => row.pair === pair);
     return relationshipIn(history, viewerId, now);
   };
 }

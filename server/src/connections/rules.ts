@@ -30,8 +30,11 @@ const WHAT_HAPPENED: Record<ConnectionStatus, string> = {
   removed: 'This connection was removed',
 };
 
+/** As much of a row as it takes to tell where two members stand. */
+type Dealing = Pick<ConnectionRow, 'id' | 'requesterId' | 'status' | 'conversationId' | 'createdAt' | 'respondedAt'>;
+
 export const pairOf = (a: string, b: string): string => (a < b ? `${a}:${b}` : `${b}:${a}`);
-export const isLive = (row: ConnectionRow): boolean => row.status === 'pending' || row.status === 'accepted';
+export const isLive = (row: Dealing): boolean => row.status === 'pending' || row.status === 'accepted';
 export const hasBeenConnected = (history: readonly ConnectionRow[]): boolean =>
   history.some((row) => row.status === 'accepted' || row.status === 'removed');
 export const otherSide = (row: Pick<ConnectionRow, 'requesterId' | 'addresseeId'>, userId: string): string =>
@@ -73,11 +76,7 @@ export interface Wait {
 }
 
 /** Why and until when `requesterId` may not invite, given the pair's history. */
-export function waitBeforeInviting(
-  history: readonly ConnectionRow[],
-  requesterId: string,
-  now: number,
-): Wait | undefined {
+export function waitBeforeInviting(history: readonly Dealing[], requesterId: string, now: number): Wait | undefined {
   const sent = history.filter((row) => row.requesterId === requesterId).sort((a, b) => b.createdAt - a.createdAt);
   const declinedAt = Math.max(...sent.map((row) => (row.status === 'declined' ? (row.respondedAt ?? 0) : -Infinity)));
   const cappedSince = sent[INVITATIONS_PER_PERSON - 1]?.createdAt ?? -Infinity;
@@ -87,7 +86,7 @@ export function waitBeforeInviting(
 }
 
 /** Where the viewer stands with the other member, given the pair's history. */
-export function relationshipIn(history: readonly ConnectionRow[], viewerId: string, now: number): Relationship {
+export function relationshipIn(history: readonly Dealing[], viewerId: string, now: number): Relationship {
   const live = history.find(isLive);
   if (live?.conversationId) return { state: 'connected', connectionId: live.id, conversationId: live.conversationId };
   if (live) return { state: live.requesterId === viewerId ? 'sent' : 'received', connectionId: live.id };

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Dialect, Engine } from './store';
 import type { Tables } from './tables';
@@ -20,6 +20,24 @@ class AtomicSqliteDialect extends SqliteDialect {
   override createAdapter(): SqliteAdapter {
     return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
   }
+}
+
+/** Rows cross from native code much faster as arrays, and become objects here. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    all: (parameters) =>
+      (statement.raw(true).all(parameters) as unknown[][]).map((values) => {
+        const row = { ...blank };
+        names.forEach((name, at) => (row[name] = values[at]));
+        return row;
+      }),
+  };
 }
 
 interface Job {
@@ -60,9 +78,9 @@ export function openSqlite(file: string): Engine {
   // Savepoints would otherwise spill into a temporary file.
   connection.pragma('temp_store = MEMORY');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 1000,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => withQuickRows(connection.prepare(text)),
   });
   const query = new Kysely<Tables>({
     dialect: new AtomicSqliteDialect({

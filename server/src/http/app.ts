@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -52,17 +51,6 @@ export async function createApp(ctx: Context, webFolder: string | undefined): Pr
     done(body === '' ? null : new Refusal('invalid', { message: 'Send JSON, as application/json' })),
   );
 
-  await app.register(helmet, {
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      // A server on a mill's own network may well speak plain HTTP.
-      directives: {
-        upgradeInsecureRequests: null,
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-      },
-    },
-  });
   // Sessions are bearer tokens and never cookies, so another origin gains nothing by calling.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await app.register(multipart);

@@ -16,6 +16,9 @@ declare module 'fastify' {
 const AUTH_CALLS: Limit = { name: 'auth', points: 600, seconds: 60 };
 const MEMBER_CALLS: Limit = { name: 'calls', points: 600, seconds: 30 };
 
+// The policies that guard pages are on the web build.
+const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
 type Call<E extends Endpoint> = ParsedInputOf<E> & {
   caller: E extends { access: 'open' } ? null : Caller;
   request: FastifyRequest;
@@ -69,7 +72,7 @@ export function createRouter(app: FastifyInstance, ctx: Context): Router {
             request,
             reply,
           };
-          reply.code(status).header('cache-control', 'no-store');
+          reply.code(status).headers(API_HEADERS);
           return handler(call as unknown as Parameters<typeof handler>[0]);
         },
       });

@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../refusal';
@@ -7,6 +8,16 @@ const HASHED = /^\/(_expo|assets)\//;
 
 export async function serveWebBuild(app: FastifyInstance, folder: string): Promise<void> {
   await app.register(async (web) => {
+    await web.register(helmet, {
+      contentSecurityPolicy: {
+        // A server on a mill's own network may well speak plain HTTP.
+        directives: {
+          upgradeInsecureRequests: null,
+          imgSrc: ["'self'", 'data:', 'blob:'],
+          connectSrc: ["'self'", 'data:', 'blob:'],
+        },
+      },
+    });
     web.addHook('onSend', async (request, reply) => {
       const keep = HASHED.test(request.url) && reply.statusCode < 400;
       reply.header('cache-control', keep ? 'public, max-age=31536000, immutable' : 'no-cache');

@@ -1,6 +1,6 @@
 import { accountsApi, chatApi, connectionsApi, messageSchema } from '@textile/contract';
 import { expect, test } from 'vitest';
-import { inBatches } from '../../src/chat/batches';
+import { inBatches } from '../../src/db/batches';
 import { connect, MINUTE } from '../support';
 import { chatting, conversationOf, device, historyOf, upTo } from './support';
 

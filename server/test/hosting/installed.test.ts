@@ -20,7 +20,9 @@ test('the packed tarball, installed elsewhere, serves the app and sign-up throug
   await npm(folder, 'install', `./${tarball}`);
   const server = await serve(await newSite('sqlite'), path.join(folder, 'node_modules/.bin/textile-network'));
 
-  const page = await (await fetch(`${server.url}/post/any`)).text();
+  const answer = await fetch(`${server.url}/post/any`);
+  expect(answer.headers.get('content-security-policy')).toContain("script-src 'self'");
+  const page = await answer.text();
   const script = await fetch(server.url + /src="([^"]+\.js)"/.exec(page)[1]);
   expect(Object.fromEntries(script.headers)).toMatchObject({
     'cache-control': expect.stringContaining('immutable'),

@@ -1,3 +1,5 @@
+import { isOutage } from './errors';
+
 const LARGEST_BATCH = 200;
 
 interface Waiting<Item, Outcome> {
@@ -21,7 +23,7 @@ export function inBatches<Item, Outcome>(
       const outcomes = await work(batch.map(({ item }) => item));
       outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
     } catch (error) {
-      if (batch.length === 1) batch[0]?.reject(error);
+      if (batch.length === 1 || isOutage(error)) for (const { reject } of batch) reject(error);
       // Tried alone, the item at fault takes no other with it.
       else for (const one of batch) await run([one]);
     }
