@@ -44,11 +44,6 @@ export async function storeUpload(ctx: Context, ownerId: string, upload: Buffer)
       .execute();
   });
   await ctx.mediaFiles.save(name, content);
-  // The account may have been deleted meanwhile, and its row with it.
-  if (!(await ctx.db.query.selectFrom('media').select('name').where('name', '=', name).executeTakeFirst())) {
-    await ctx.mediaFiles.remove([name]);
-    throw new Refusal('unauthenticated');
-  }
 
   // An account deleted while the file was being written found no file to remove.
   if (!(await ctx.db.query.selectFrom('media').select('name').where('name', '=', name).executeTakeFirst())) {
