@@ -25,7 +25,7 @@ async function readProfilesInto(directory: Directory, { query }: Store, afterRev
       .orderBy('userId')
       .limit(BATCH_SIZE)
       .execute();
-    for (const row of rows) directory.put(row.userId, row.name, row, skillKeysIn(row.skills));
+    for (const row of rows) directory.put(row, skillKeysIn(row.skills));
 
     const last = rows[BATCH_SIZE - 1];
     if (!last) return;

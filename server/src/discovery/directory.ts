@@ -1,11 +1,19 @@
-import { type Niche, searchWords } from '@textile/contract';
+import { countryNames, type Niche, niches, searchWords } from '@textile/contract';
 
-/** What ranking needs to know of a member. */
-export interface Entry {
-  id: string;
-  nameKey: string;
-  /** The folded words of the name, each with a space on both sides. */
-  nameWords: string;
+const COUNTRIES = [...countryNames.keys()];
+export const nicheNumber = (niche: Niche): number => niches.indexOf(niche);
+export const countryNumber = (country: string): number => COUNTRIES.indexOf(country);
+
+/** One bit for each character, so that most names can be ruled out without reading them. */
+export function letterBits(text: string): number {
+  let bits = 0;
+  for (let at = 0; at < text.length; at++) bits |= 1 << (text.charCodeAt(at) % 30);
+  return bits;
+}
+
+interface Profile {
+  userId: string;
+  name: string;
   niche: Niche;
   country: string;
   joinedAt: number;
@@ -20,64 +28,72 @@ interface Holders {
 /**
  * Every member in memory, so that a ranking can look at all of them. It only proposes an order:
  * the database decides who may be shown.
+ *
+ * A member is one slot in each of the columns, which a pass reads far faster than it would objects.
+ * A slot is used once: an edit vacates it and takes a new one.
  */
 export class Directory {
-  /** A slot is used once. An edit empties the member's slot and takes a new one. */
-  private readonly entries: (Entry | undefined)[] = [];
+  /** Undefined in a vacated slot. */
+  readonly ids: (string | undefined)[] = [];
+  readonly nameKeys: string[] = [];
+  /** The folded words of the name, each with a space on both sides. */
+  readonly nameWords: string[] = [];
+  readonly nameLetters: number[] = [];
+  readonly niches: number[] = [];
+  readonly countries: number[] = [];
+  readonly joinedAt: number[] = [];
+
   private readonly slotOf = new Map<string, number>();
   private readonly holdersOf = new Map<string, Holders>();
   private sharedCounts = new Uint8Array(0);
 
-  /** The share of the slots that edits and deletions have emptied. */
+  /** The share of the slots that edits and deletions have vacated. */
   get waste(): number {
-    return 1 - this.slotOf.size / (this.entries.length || 1);
+    return 1 - this.slotOf.size / (this.ids.length || 1);
   }
 
-  put(id: string, name: string, facts: Pick<Entry, 'niche' | 'country' | 'joinedAt'>, skillKeys: Set<string>): void {
-    this.remove(id);
+  put({ userId, name, niche, country, joinedAt }: Profile, skillKeys: ReadonlySet<string>): void {
+    this.remove(userId);
+    const slot = this.ids.push(userId) - 1;
     const words = searchWords(name);
-    const { niche, country, joinedAt } = facts;
-    const slot = this.entries.length;
-    this.entries.push({
-      id,
-      nameKey: words.join(''),
-      nameWords: ['', ...words, ''].join(' '),
-      niche,
-      country,
-      joinedAt,
-    });
-    this.slotOf.set(id, slot);
+    const nameKey = words.join('');
+    this.nameKeys.push(nameKey);
+    this.nameWords.push(['', ...words, ''].join(' '));
+    this.nameLetters.push(letterBits(nameKey));
+    this.niches.push(nicheNumber(niche));
+    this.countries.push(countryNumber(country));
+    this.joinedAt.push(joinedAt);
+    this.slotOf.set(userId, slot);
     for (const key of skillKeys) this.addHolder(key, slot);
   }
 
   remove(id: string): void {
     const slot = this.slotOf.get(id);
-    if (slot !== undefined) this.entries[slot] = undefined;
+    if (slot !== undefined) this.ids[slot] = undefined;
     this.slotOf.delete(id);
   }
 
-  /** Visits every member, the last saved first, with the number of these skills that they have. */
-  scan(skillKeys: readonly string[], visit: (entry: Entry, sharedCount: number) => void): void {
-    const { entries } = this;
-    if (this.sharedCounts.length < entries.length) this.sharedCounts = new Uint8Array(entries.length * 2);
+  /** For each slot, how many of these skills the member has. The next call overwrites the answer. */
+  countShared(skillKeys: readonly string[]): Uint8Array {
+    if (this.sharedCounts.length < this.ids.length) this.sharedCounts = new Uint8Array(this.ids.length * 2);
     const counts = this.sharedCounts.fill(0);
     for (const key of skillKeys) {
       const holders = this.holdersOf.get(key);
       if (!holders) continue;
       const { slots, count } = holders;
-      for (let at = 0; at < count; at++) counts[slots[at]!]!++;
+      for (let at = 0; at < count; at++) {
+        const slot = slots[at] ?? 0;
+        counts[slot] = (counts[slot] ?? 0) + 1;
+      }
     }
-    for (let slot = entries.length - 1; slot >= 0; slot--) {
-      const entry = entries[slot];
-      if (entry) visit(entry, counts[slot]!);
-    }
+    return counts;
   }
 
   private addHolder(key: string, slot: number): void {
     let holders = this.holdersOf.get(key);
     if (!holders) this.holdersOf.set(key, (holders = { slots: new Uint32Array(4), count: 0 }));
     if (holders.count === holders.slots.length) {
-      const grown = new Uint32Array(holders.count * 2);
+      const grown = new Uint32Array(Math.ceil(holders.count * 1.5));
       grown.set(holders.slots);
       holders.slots = grown;
     }

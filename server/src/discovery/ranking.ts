@@ -6,16 +6,14 @@ import type { Context } from '../context';
 import { cutPage, readCursor } from '../db/paging';
 import { memberColumns, type MemberRow } from '../members';
 import { currentDirectory } from './currentDirectory';
-import type { Directory, Entry } from './directory';
+import type { Directory } from './directory';
 
 /** An order over all members. */
 export interface Ranking<Tie extends string | number> {
-  /** The skills whose number `scoreOf` is told. */
-  skillKeys: readonly string[];
-  /** Higher comes first, and 0 leaves the member out. */
-  scoreOf(entry: Entry, sharedCount: number): number;
-  /** Orders equal scores. Ids, in the same direction, order what is left. */
-  tie: { of(entry: Entry): Tie; direction: 'asc' | 'desc' };
+  /** Gives the score of each slot. Higher comes first, and 0 leaves the member out. */
+  scorerIn(directory: Directory): (slot: number) => number;
+  /** The column that orders equal scores. Ids, in the same direction, order what is left. */
+  tie: { columnOf(directory: Directory): readonly Tie[]; direction: 'asc' | 'desc' };
   /** What a cursor must hold. */
   placeShape: z.ZodType<Place<Tie>>;
   leftOut?: ReadonlySet<string>;
@@ -26,7 +24,7 @@ type Place<Tie> = [score: number, tie: Tie, id: string];
 /** The first `count` places after `after`, in one pass over the directory. */
 function topPlaces<Tie extends string | number>(
   directory: Directory,
-  { skillKeys, scoreOf, tie, leftOut }: Ranking<Tie>,
+  { scorerIn, tie, leftOut }: Ranking<Tie>,
   after: Place<Tie> | undefined,
   count: number,
 ): Place<Tie>[] {
@@ -37,18 +35,26 @@ function topPlaces<Tie extends string | number>(
     return a[2] === b[2] ? 0 : a[2] < b[2] ? -sign : sign;
   }
 
+  const { ids } = directory;
+  const scoreOf = scorerIn(directory);
+  const ties = tie.columnOf(directory);
   const best: Place<Tie>[] = [];
   // Once `count` places are known, nobody behind the last of them can make the page.
   let cutOff: Place<Tie> | undefined;
-  directory.scan(skillKeys, (entry, sharedCount) => {
-    const score = scoreOf(entry, sharedCount);
-    if (score < (cutOff ? cutOff[0] : 1) || (after && score > after[0])) return;
-    const place: Place<Tie> = [score, tie.of(entry), entry.id];
-    if ((cutOff && compare(place, cutOff) > 0) || (after && compare(place, after) <= 0)) return;
-    if (leftOut?.has(entry.id) || best.push(place) < 2 * count) return;
+  let lowest = 1;
+  const highest = after?.[0] ?? Infinity;
+  for (let slot = ids.length - 1; slot >= 0; slot--) {
+    const score = scoreOf(slot);
+    if (score < lowest || score > highest) continue;
+    const id = ids[slot];
+    if (id === undefined) continue;
+    const place: Place<Tie> = [score, ties[slot] as Tie, id];
+    if ((cutOff && compare(place, cutOff) > 0) || (after && compare(place, after) <= 0)) continue;
+    if (leftOut?.has(id) || best.push(place) < 2 * count) continue;
     best.sort(compare).length = count;
-    cutOff = best.at(-1);
-  });
+    cutOff = best[count - 1] as Place<Tie>;
+    lowest = cutOff[0];
+  }
   return best.sort(compare).slice(0, count);
 }
 

@@ -6,10 +6,11 @@ import { cursorText } from '../db/paging';
 import { canSeeMember, presentMembers } from '../members';
 import { notFound } from '../refusal';
 import { skillKeysIn } from './currentDirectory';
+import { nicheNumber } from './directory';
 import { rankedPage, type Ranking } from './ranking';
 
 const placeShape = z.tuple([z.int(), z.int(), cursorText]);
-const newestFirst: Ranking<number>['tie'] = { of: (entry) => entry.joinedAt, direction: 'desc' };
+const newestFirst: Ranking<number>['tie'] = { columnOf: (directory) => directory.joinedAt, direction: 'desc' };
 
 /** The viewer, and everyone dismissed, pending, connected, or parted from them in the last 30 days. */
 async function loadLeftOut({ db: { query }, clock }: Context, viewerId: string): Promise<Set<string>> {
@@ -37,8 +38,12 @@ export async function listSuggestions(ctx: Context, viewerId: string, page: Page
   ]);
   const { niche, skills } = profile ?? notFound();
   const ranking: Ranking<number> = {
-    skillKeys: [...skillKeysIn(skills)],
-    scoreOf: (entry, sharedCount) => matchScore(entry.niche === niche, sharedCount),
+    scorerIn(directory) {
+      const { niches } = directory;
+      const myNiche = nicheNumber(niche);
+      const sharedCounts = directory.countShared([...skillKeysIn(skills)]);
+      return (slot) => matchScore(niches[slot] === myNiche, sharedCounts[slot] ?? 0);
+    },
     tie: newestFirst,
     placeShape,
     leftOut,
