@@ -25,6 +25,14 @@
       #root {
         display: flex;
       }
+      /* Screens behind the open one leave the keyboard's reach, but keep their layout so that going back is quick. */
+      [aria-hidden='true'] .screen {
+        content-visibility: hidden;
+      }
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        pointer-events: none;
+      }
       [data-initials]::before {
         content: attr(data-initials);
       }

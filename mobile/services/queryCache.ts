@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, MutationCache, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { showToast } from '@/stores/toast';
 import type { KeyValueStorage } from './accountStorage';
@@ -17,6 +17,9 @@ declare module '@tanstack/react-query' {
 const DAY = 24 * 60 * 60 * 1000;
 // Android reads rows of about 2 MB at most, and a character takes up to 3 bytes.
 const MAX_STORED_CHARACTERS = 600_000;
+
+// The default is a timer, which puts a tap's result a frame later.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

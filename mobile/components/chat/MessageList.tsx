@@ -64,7 +64,7 @@ export function MessageList({ conversation, unread }: { conversation: Conversati
         onScroll={({ nativeEvent }) => setScrolledUp(nativeEvent.contentOffset.y > NEAR_THE_END)}
         scrollEventThrottle={100}
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_THE_END }}
-        initialNumToRender={20}
+        initialNumToRender={14}
         windowSize={9}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingTop: 8 }}

@@ -73,6 +73,7 @@ export function PagedList<Item>({
         onEndReached={hasNextPage && !isFetching && !isFetchNextPageError ? () => void fetchNextPage() : undefined}
         onEndReachedThreshold={1}
         refreshControl={<PullToRefresh refreshing={isPulled} onRefresh={refresh} />}
+        initialNumToRender={shape === 'cards' ? 4 : 9}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

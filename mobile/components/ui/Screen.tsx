@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,9 +12,7 @@ export function useBottomClearance(): number {
 }
 
 export function Screen({ children }: { children: ReactNode }): ReactNode {
-  // In a browser the other tabs stay in the page, where the keyboard could otherwise reach them.
-  const isBehind = !useIsFocused() && Platform.OS === 'web';
-  return <View className={`flex-1 bg-page ${isBehind ? 'invisible' : ''}`}>{children}</View>;
+  return <View className="screen flex-1 bg-page">{children}</View>;
 }
 
 /** The scrolling body of a form or a page of cards. It keeps the focused field above the keyboard. */
