@@ -1,10 +1,17 @@
-import { type Conversation, type ConversationsQuery, type Page, searchWords } from '@textile/contract';
+import {
+  type Conversation,
+  type ConversationsQuery,
+  type Page,
+  type Relationship,
+  searchWords,
+} from '@textile/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { isoTime } from '../adapters/clock';
+import { loadRelationships } from '../connections';
 import type { Context } from '../context';
 import { cutPage, pastPosition, readCursor, timeAndId } from '../db/paging';
 import type { Flag } from '../db/store';
-import { memberColumns, type MemberRow, presentMembers } from '../members';
+import { memberColumns, type MemberRow, presentMember } from '../members';
 import { notFound } from '../refusal';
 import { presentMessage } from './present';
 import type { MessageRow } from './tables';
@@ -19,7 +26,11 @@ interface ConversationRow extends MemberRow, Omit<MessageRow, 'id'> {
   unreadCount: number;
   lastInTouchAt: number;
   blockedAt: number | null;
+  /** Null unless the two are connected. */
+  connectionId: string | null;
 }
+
+const hasMessage = (row: ConversationRow): row is ConversationRow & MessageRow => row.id !== null;
 
 const SELECTION = sql.raw(`
   ${memberColumns.map((column) => column.replace(/\w+$/, '"$&"')).join(', ')},
@@ -36,6 +47,7 @@ async function loadRows(
   // The page is cut first, so that the joins cost the same however many conversations the member has.
   const { rows } = await sql<ConversationRow>`
     select ${SELECTION},
+      (select "connectionId" from connection_edges where "userId" = page."userId" and "otherId" = page."otherId") as "connectionId",
       (select "createdAt" from blocks where "blockerId" = page."userId" and "blockedId" = page."otherId") as "blockedAt"
     from (
       select * from conversation_members as side
@@ -51,11 +63,14 @@ async function loadRows(
 }
 
 async function present(ctx: Context, viewerId: string, rows: readonly ConversationRow[]): Promise<Conversation[]> {
-  const members = await presentMembers(ctx, ctx.db, viewerId, rows);
-  return rows.map((row, index) => ({
+  const parted = rows.flatMap(({ connectionId, userId }) => (connectionId ? [] : userId));
+  const partedRelationship = await loadRelationships(ctx, ctx.db, viewerId, parted);
+  const relationshipIn = ({ connectionId, conversationId, userId }: ConversationRow): Relationship =>
+    connectionId ? { state: 'connected', connectionId, conversationId } : partedRelationship(userId);
+  return rows.map((row) => ({
     id: row.conversationId,
-    member: members[index] ?? notFound(),
-    lastMessage: row.id ? presentMessage({ ...row, id: row.id }) : null,
+    member: presentMember(ctx, row, relationshipIn(row)),
+    lastMessage: hasMessage(row) ? presentMessage(row) : null,
     unreadCount: row.unreadCount,
     readOnly: row.readOnly === 1,
     readSeq: row.readSeq,

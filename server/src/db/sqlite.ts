@@ -75,6 +75,8 @@ export function openSqlite(file: string): Engine {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Busy pages are then copied out of the log less often. Each commit is still synced to it.
+  connection.pragma('wal_autocheckpoint = 10000');
   // Savepoints would otherwise spill into a temporary file.
   connection.pragma('temp_store = MEMORY');
 

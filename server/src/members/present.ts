@@ -26,13 +26,10 @@ export function presentPerson(ctx: Context, { userId, name, headline, photo }: P
 }
 
 export function presentMember(ctx: Context, row: MemberRow, relationship: Relationship): Member {
-  return {
-    ...presentPerson(ctx, row),
-    country: row.country,
-    niche: row.niche,
-    skills: JSON.parse(row.skills) as string[],
-    relationship,
-  };
+  // Every list runs this for every row, and a spread is slow.
+  const { id, name, headline, photoUrl } = presentPerson(ctx, row);
+  const { country, niche } = row;
+  return { id, name, headline, photoUrl, country, niche, skills: JSON.parse(row.skills) as string[], relationship };
 }
 
 /** Adds the viewer's relationship to each row, in one query, and keeps their order. */
