@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { install, root } from './steps.js';
 
-const { npm_command: command, npm_config_local_prefix: project = root } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix ?? root;
 const isOwnInstall = command !== 'pack' && command !== 'publish' && path.resolve(project) === path.resolve(root);
 
 if (!isOwnInstall) {

@@ -36,7 +36,7 @@ export function Chip({
       className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${selected ? 'border-accent bg-brand/10' : 'border-line bg-card'}`}
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 max-[383px]:px-2.5 max-[349px]:px-[7px] ${selected ? 'border-accent bg-brand/10' : 'border-line bg-card'}`}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="action" tone={tone} className="shrink">
@@ -57,7 +57,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4 py-2"
+        contentContainerClassName="gap-2 px-4 py-2 max-[383px]:gap-1.5 max-[383px]:px-3 max-[349px]:gap-1 max-[349px]:px-2"
       >
         {children}
       </ScrollView>
