@@ -54,14 +54,25 @@ export function createReader(transport: Transport, cache: QueryClient, retryAfte
     rises.set(conversationId, { unreadCount, timer });
   }
 
+  function dropRises(): void {
+    for (const { timer } of rises.values()) clearTimeout(timer);
+    rises.clear();
+  }
+
   return {
     start() {
-      const stops = [transport.on('unread:update', hear), transport.on('connect', () => void tell())];
+      const stops = [
+        transport.on('unread:update', hear),
+        transport.on('connect', () => {
+          // The counts are fetched afresh now, and a rise heard before the drop would overwrite them.
+          dropRises();
+          void tell();
+        }),
+      ];
       return () => {
         for (const stop of stops) stop();
-        for (const { timer } of rises.values()) clearTimeout(timer);
+        dropRises();
         clearTimeout(retry);
-        rises.clear();
         untold.clear();
       };
     },

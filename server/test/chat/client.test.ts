@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { chatApi, connectionsApi } from '@textile/contract';
 import { expect, test } from 'vitest';
 import { UNREAD_TOTAL_KEY } from '../../../mobile/services/chat/conversationCache';
@@ -145,4 +146,20 @@ test('when the other side deletes their account, the list, the badge and the typ
   await expect.poll(app.listed).toBeUndefined();
   await expect.poll(app.badge).toBe(0);
   expect([app.bodies(), app.outbox.getState().typed]).toEqual([[], {}]);
+});
+
+test('a count heard just before a drop does not replace the one fetched after it', async () => {
+  const { ivan, id, app, meis } = await withPhone();
+  const heard = new Promise((resolve) => app.transport.on('unread:update', resolve));
+  await meis.say('Heard');
+  await heard;
+  app.transport.close();
+  await meis.say('Missed');
+  app.transport.open();
+
+  // Past the time for which a rise is held back.
+  await sleep(800);
+  expect(await conversationOf(ivan, id)).toMatchObject({ unreadCount: 2 });
+  await expect.poll(app.badge).toBe(2);
+  expect(app.listed()).toMatchObject({ unreadCount: 2 });
 });
