@@ -15,3 +15,15 @@ export class Refusal extends Error {
 export function notFound(): never {
   throw new Refusal('not_found');
 }
+
+/** For one item of a batch, whose refusal must leave the others alone. */
+export function orRefusal<T>(decide: () => T): T | Refusal {
+  try {
+    return decide();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+export const isGranted = <T>(outcome: T): outcome is Exclude<T, Refusal> => !(outcome instanceof Refusal);

@@ -7,7 +7,7 @@ import {
 } from '@textile/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { isoTime } from '../adapters/clock';
-import { loadRelationships } from '../connections';
+import { connectedBy, loadRelationships } from '../connections';
 import type { Context } from '../context';
 import { cutPage, pastPosition, readCursor, timeAndId } from '../db/paging';
 import type { Flag } from '../db/store';
@@ -66,7 +66,7 @@ async function present(ctx: Context, viewerId: string, rows: readonly Conversati
   const parted = rows.flatMap(({ connectionId, userId }) => (connectionId ? [] : userId));
   const partedRelationship = await loadRelationships(ctx, ctx.db, viewerId, parted);
   const relationshipIn = ({ connectionId, conversationId, userId }: ConversationRow): Relationship =>
-    connectionId ? { state: 'connected', connectionId, conversationId } : partedRelationship(userId);
+    connectionId ? connectedBy(connectionId, conversationId) : partedRelationship(userId);
   return rows.map((row) => ({
     id: row.conversationId,
     member: presentMember(ctx, row, relationshipIn(row)),

@@ -14,7 +14,7 @@ export async function leaveConversations(ctx: Context, tx: Transaction, userId: 
     tx,
     own.map(({ conversationId }) => conversationId),
   );
-  const sides = conversations.flatMap((conversation) => {
+  const sides = [...conversations.values()].flatMap((conversation) => {
     const otherId = counterpartIn(conversation, userId);
     return otherId ? [{ userId: otherId, conversationId: conversation.id }] : [];
   });

@@ -2,6 +2,7 @@ import type { Message } from '@textile/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Transaction } from '../db/store';
+import { together } from '../db/together';
 import { notify } from '../notifications';
 import type { MessageRow } from './tables';
 import type { AnnounceUnread, Side } from './unread';
@@ -31,7 +32,7 @@ function changesOf(deliveries: readonly Delivery[]): SideChange[] {
 }
 
 async function write({ query, dialect }: Transaction, rows: MessageRow[], changes: SideChange[]): Promise<void> {
-  const messages = dialect.rows<MessageRow>(
+  const messages = dialect.rows(
     {
       conversationId: 'text',
       seq: 'integer',
@@ -43,22 +44,22 @@ async function write({ query, dialect }: Transaction, rows: MessageRow[], change
     },
     rows,
   );
-  await sql`
-    insert into messages ("conversationId", seq, id, "senderId", "clientId", body, "createdAt")
-    select * from ${messages} as given`.execute(query);
-
-  const ids = rows.map(({ conversationId }) => conversationId);
-  await sql`
-    update conversations set "lastSeq" = (select max(seq) from messages where "conversationId" = conversations.id)
-    where ${dialect.among('id', ids)}`.execute(query);
-
   const sides = dialect.rows({ userId: 'text', conversationId: 'text', received: 'integer', at: 'integer' }, changes);
-  // Naming the ids again holds PostgreSQL to the index, since it cannot tell how few rows are given.
-  await sql`
-    update conversation_members as side set "unreadCount" = side."unreadCount" + given.received, "lastInTouchAt" = given.at
-    from ${sides} as given
-    where side."conversationId" = given."conversationId" and side."userId" = given."userId"
-      and ${dialect.among('side.conversationId', ids)}`.execute(query);
+  const ids = rows.map(({ conversationId }) => conversationId);
+  await together(
+    sql`
+      insert into messages ("conversationId", seq, id, "senderId", "clientId", body, "createdAt")
+      select * from ${messages} as given`.execute(query),
+    sql`
+      update conversations set "lastSeq" = (select max(seq) from messages where "conversationId" = conversations.id)
+      where ${dialect.among('id', ids)}`.execute(query),
+    // Naming the ids again holds PostgreSQL to the index, since it cannot tell how few rows are given.
+    sql`
+      update conversation_members as side set "unreadCount" = side."unreadCount" + given.received, "lastInTouchAt" = given.at
+      from ${sides} as given
+      where side."conversationId" = given."conversationId" and side."userId" = given."userId"
+        and ${dialect.among('side.conversationId', ids)}`.execute(query),
+  );
 }
 
 /** Writes new messages with all that follows from them, in the same few statements however many there are. */
@@ -69,24 +70,27 @@ export async function deliver(
   announceUnread: AnnounceUnread,
 ): Promise<void> {
   const changes = changesOf(deliveries);
-  await write(
-    tx,
-    deliveries.map(({ row }) => row),
-    changes,
-  );
   tx.afterCommit(() => {
     for (const { message, recipientId } of deliveries)
       ctx.events.emit([message.senderId, recipientId], 'message:new', message);
+    // The senders do not wait for the recipients' badges.
+    void announceUnread(changes.filter(({ received }) => received > 0));
   });
-  await notify(
-    ctx,
-    tx,
-    deliveries.map(({ row, recipientId }) => ({
-      userId: recipientId,
-      kind: 'message',
-      refId: row.conversationId,
-      actorId: row.senderId,
-    })),
+  await together(
+    write(
+      tx,
+      deliveries.map(({ row }) => row),
+      changes,
+    ),
+    notify(
+      ctx,
+      tx,
+      deliveries.map(({ row, recipientId }) => ({
+        userId: recipientId,
+        kind: 'message',
+        refId: row.conversationId,
+        actorId: row.senderId,
+      })),
+    ),
   );
-  tx.afterCommit(async () => void (await announceUnread(changes.filter(({ received }) => received > 0))));
 }

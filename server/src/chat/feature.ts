@@ -1,12 +1,11 @@
-import { chatApi, readThreadSchema, sendMessageSchema } from '@textile/contract';
+import { chatApi, type Message, readThreadSchema, sendMessageSchema } from '@textile/contract';
 import type { Limit } from '../adapters/limits';
 import type { Feature } from '../feature';
-import { Refusal } from '../refusal';
 import { inBatches } from '../db/batches';
 import { listConversations, loadConversation } from './conversations';
 import { leaveConversations } from './deletion';
 import { listMessages } from './history';
-import { readThread } from './read';
+import { type Read, readThreads } from './read';
 import { type Send, storeSends } from './send';
 import { countUnread, unreadAnnouncer } from './unread';
 
@@ -23,17 +22,19 @@ export const chat: Feature = {
 
   socketEvents(sockets, ctx) {
     const announceUnread = unreadAnnouncer(ctx);
-    const store = inBatches((sends: Send[]) => storeSends(ctx, sends, announceUnread));
+    const store = inBatches<Send, Message>((sends) => storeSends(ctx, sends, announceUnread));
+    const read = inBatches(
+      (reads: Read[]) => readThreads(ctx, reads, announceUnread),
+      ({ userId, conversationId }) => [userId + conversationId],
+    );
 
     sockets.on('message:send', sendMessageSchema, async (send, { userId, sessionId }) => {
       await ctx.limits.spend(SENDS, userId);
-      const outcome = await store({ ...send, senderId: userId, sessionId });
-      if (outcome instanceof Refusal) throw outcome;
-      return { message: outcome };
+      return { message: await store({ senderId: userId, sessionId, ...send }) };
     });
     sockets.on('thread:read', readThreadSchema, async (position, { userId }) => {
       await ctx.limits.spend(READS, userId);
-      await readThread(ctx, userId, position, announceUnread);
+      await read({ userId, ...position });
     });
   },
 

@@ -1,1 +1,1 @@
-export { closeConversation, openConversation } from './lifecycle';
+export { closeConversations, openConversations } from './lifecycle';

@@ -1,46 +1,55 @@
-import { newId } from '../db/ids';
+import { sql } from 'kysely';
 import type { Transaction } from '../db/store';
+import { together } from '../db/together';
+import { lockConversations } from './locks';
 
-const ordered = (a: string, b: string): { lowId: string; highId: string } =>
-  a < b ? { lowId: a, highId: b } : { lowId: b, highId: a };
-
-interface Acceptance {
+export interface Opening {
+  /** That of the pair's earlier conversation, or a new one. */
+  id: string;
   requesterId: string;
   addresseeId: string;
   note: string | null;
-  now: number;
 }
 
-/** Makes the pair's one conversation, or reopens it with its history. Returns its id. */
-export async function openConversation(
-  tx: Transaction,
-  { requesterId, addresseeId, note, now }: Acceptance,
-): Promise<string> {
-  const opened = { readOnly: 0 as const, ...(note && { note, noteAuthorId: requesterId }) };
-  const { id, lastSeq } = await tx.query
-    .insertInto('conversations')
-    .values({ id: newId(), ...ordered(requesterId, addresseeId), lastSeq: 0, ...opened })
-    .onConflict((conflict) => conflict.columns(['lowId', 'highId']).doUpdateSet(opened))
-    .returning(['id', 'lastSeq'])
-    .executeTakeFirstOrThrow();
-  if (lastSeq > 0) return id;
-
-  const side = { conversationId: id, readSeq: 0, unreadCount: 0, lastInTouchAt: now };
-  await tx.query
-    .insertInto('conversation_members')
-    .values([
-      { ...side, userId: requesterId, otherId: addresseeId },
-      { ...side, userId: addresseeId, otherId: requesterId },
-    ])
-    .onConflict((conflict) => conflict.columns(['conversationId', 'userId']).doUpdateSet({ lastInTouchAt: now }))
-    .execute();
-  return id;
+/** Makes each pair's one conversation, or reopens it with its history. */
+export async function openConversations(tx: Transaction, openings: readonly Opening[], now: number): Promise<void> {
+  const conversations = tx.dialect.rows(
+    { id: 'text', lowId: 'text', highId: 'text', note: 'text', noteAuthorId: 'text' },
+    openings.map(({ id, requesterId, addresseeId, note }) => {
+      const [lowId, highId] = [requesterId, addresseeId].sort();
+      return { id, lowId, highId, note, noteAuthorId: note && requesterId };
+    }),
+  );
+  const sides = tx.dialect.rows(
+    { id: 'text', userId: 'text', otherId: 'text' },
+    openings.flatMap(({ id, requesterId, addresseeId }) => [
+      { id, userId: requesterId, otherId: addresseeId },
+      { id, userId: addresseeId, otherId: requesterId },
+    ]),
+  );
+  await together(
+    lockConversations(
+      tx,
+      openings.map(({ id }) => id),
+    ),
+    sql`
+      insert into conversations (id, "lowId", "highId", note, "noteAuthorId", "readOnly", "lastSeq")
+      select given.*, 0, 0 from ${conversations} as given where true
+      on conflict (id) do update set "readOnly" = 0, note = coalesce(excluded.note, conversations.note),
+        "noteAuthorId" = coalesce(excluded."noteAuthorId", conversations."noteAuthorId")`.execute(tx.query),
+    sql`
+      insert into conversation_members ("conversationId", "userId", "otherId", "readSeq", "unreadCount", "lastInTouchAt")
+      select given.*, 0, 0, cast(${now} as bigint) from ${sides} as given
+      where (select "lastSeq" from conversations where conversations.id = given.id) = 0
+      on conflict ("conversationId", "userId") do update set "lastInTouchAt" = excluded."lastInTouchAt"`.execute(
+      tx.query,
+    ),
+  );
 }
 
-export async function closeConversation(tx: Transaction, a: string, b: string): Promise<void> {
-  await tx.query
-    .updateTable('conversations')
-    .set({ readOnly: 1 })
-    .where((eb) => eb.and(ordered(a, b)))
-    .execute();
+export async function closeConversations(tx: Transaction, ids: readonly string[]): Promise<void> {
+  await together(
+    lockConversations(tx, ids),
+    tx.query.updateTable('conversations').set({ readOnly: 1 }).where(tx.dialect.among('id', ids)).execute(),
+  );
 }

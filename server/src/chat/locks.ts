@@ -9,12 +9,12 @@ export type LockedConversation = Pick<ChatTables['conversations'], 'id' | 'lowId
  * Taking the rows in the order of their ids keeps two batches from waiting on each other.
  * A write that will refer to the members takes their `accounts` before the row, as deleting an account does.
  */
-export function lockConversations(
+export async function lockConversations(
   tx: Transaction,
   ids: readonly string[],
   also?: 'accounts',
-): Promise<LockedConversation[]> {
-  return tx.query
+): Promise<Map<string, LockedConversation>> {
+  const rows = await tx.query
     .selectFrom('conversations')
     .select(['id', 'lowId', 'highId', 'readOnly', 'lastSeq'])
     .where(tx.dialect.among('id', ids))
@@ -22,6 +22,7 @@ export function lockConversations(
     .orderBy('id')
     .modifyEnd(lockingRows(tx.dialect))
     .execute();
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** The other member, or undefined if `userId` is not one of the two. */

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Transaction } from '../db/store';
+import { together } from '../db/together';
 import { Refusal } from '../refusal';
 import { type Delivery, deliver } from './deliver';
 import { counterpartIn, lockConversations } from './locks';
@@ -35,12 +36,14 @@ async function lookUp(
     from ${given} as given`.execute(query);
 
   const repeats = rows.filter(({ seq }) => seq !== null);
-  const among = (column: keyof SendKey): ReturnType<typeof dialect.among> =>
-    dialect.among(column, [...new Set(repeats.map((repeat) => repeat[column]))]);
   const stored: MessageRow[] =
     repeats.length === 0
       ? []
-      : await query.selectFrom('messages').selectAll().where(among('senderId')).where(among('clientId')).execute();
+      : await query
+          .selectFrom('messages')
+          .selectAll()
+          .where(dialect.amongRows(['senderId', 'clientId'], repeats))
+          .execute();
   return {
     liveSessions: new Set(rows.map(({ sessionId }) => sessionId)),
     stored: new Map(stored.map((row) => [keyOf(row), presentMessage(row)])),
@@ -54,26 +57,25 @@ export function storeSends(
   announceUnread: AnnounceUnread,
 ): Promise<(Message | Refusal)[]> {
   return ctx.db.transact(async (tx) => {
-    const locked = await lockConversations(
-      tx,
-      sends.map(({ conversationId }) => conversationId),
-      'accounts',
+    const ids = sends.map(({ conversationId }) => conversationId);
+    const [conversations, { liveSessions, stored }] = await together(
+      lockConversations(tx, ids, 'accounts'),
+      lookUp(tx, sends),
     );
-    const conversations = new Map(locked.map((conversation) => [conversation.id, conversation]));
-    const { liveSessions, stored } = await lookUp(tx, sends);
     const createdAt = ctx.clock.now();
     const deliveries: Delivery[] = [];
 
-    const outcomes = sends.map(({ sessionId, ...send }) => {
+    const outcomes = sends.map((send) => {
+      const { conversationId, senderId, clientId, body, sessionId } = send;
       if (!liveSessions.has(sessionId)) return new Refusal('unauthenticated');
       const first = stored.get(keyOf(send));
       if (first) return first;
-      const conversation = conversations.get(send.conversationId);
-      const recipientId = conversation && counterpartIn(conversation, send.senderId);
+      const conversation = conversations.get(conversationId);
+      const recipientId = conversation && counterpartIn(conversation, senderId);
       if (!recipientId) return new Refusal('not_found');
       if (conversation.readOnly) return new Refusal('read_only');
 
-      const row = { ...send, id: newId(), seq: ++conversation.lastSeq, createdAt };
+      const row = { conversationId, seq: ++conversation.lastSeq, id: newId(), senderId, clientId, body, createdAt };
       const message = presentMessage(row);
       stored.set(keyOf(send), message);
       deliveries.push({ row, message, recipientId });

@@ -32,10 +32,10 @@ export async function emitUnread(ctx: Context, sides: readonly Side[]): Promise<
     ctx.events.emit([userId], 'unread:update', { conversationId, unreadCount, total });
 }
 
-/** Counts and emits one batch at a time, so that an older count never follows a newer one. */
+/** Counts and emits one batch at a time, so that an older count never follows a newer one. It never rejects. */
 export function unreadAnnouncer(ctx: Context): AnnounceUnread {
   return inBatches(async (groups: Side[][]) => {
-    await emitUnread(ctx, groups.flat());
+    await emitUnread(ctx, groups.flat()).catch((err: unknown) => ctx.log.warn({ err }, 'Could not tell unread counts'));
     return groups;
   });
 }

@@ -3,9 +3,9 @@ import { isoTime } from '../adapters/clock';
 import type { Context } from '../context';
 import { cutPage, pastPosition, readCursor, timeAndId } from '../db/paging';
 import { personColumns, presentPerson } from '../members';
-import { retractBetween } from '../notifications';
+import { retract } from '../notifications';
 import { Refusal } from '../refusal';
-import { record } from './act';
+import { record } from './record';
 import { announceRelationship, loadHistory, pairLock } from './relationships';
 import { actionOfBlock, applyAction, isLive } from './rules';
 
@@ -24,10 +24,11 @@ export async function block(ctx: Context, blockerId: string, blockedId: string):
 
     const history = await loadHistory(tx, blockerId, blockedId);
     const live = history.find(isLive);
-    const ended = live && applyAction(history, live, actionOfBlock(live, blockerId), blockerId, now);
-    if (ended) await record(ctx, tx, history, ended);
-    else announceRelationship(ctx, tx, blockerId, blockedId, history);
-    await retractBetween(ctx, tx, blockerId, blockedId);
+    if (live) {
+      const action = actionOfBlock(live, blockerId);
+      await record(ctx, tx, action, [applyAction(history, live, action, blockerId, now)], now);
+    } else announceRelationship(ctx, tx, blockerId, blockedId, history);
+    await retract(ctx, tx, { userId: blockerId, actorId: blockedId }, { userId: blockedId, actorId: blockerId });
   });
 }
 

@@ -23,6 +23,13 @@ export function notBlocked(userId: string, column: string): Expression<SqlBool> 
   return sql`${sql.ref(column)} not in (select "blockedId" from blocks where "blockerId" = ${userId} union all select "blockerId" from blocks where "blockedId" = ${userId})`;
 }
 
+/** True where either of the members in the two columns has blocked the other. */
+export function blockBetween(a: string, b: string): Expression<SqlBool> {
+  const [one, other] = [sql.ref(a), sql.ref(b)];
+  return sql`(exists (select 1 from blocks where "blockerId" = ${one} and "blockedId" = ${other})
+    or exists (select 1 from blocks where "blockerId" = ${other} and "blockedId" = ${one}))`;
+}
+
 export async function isBlocked({ query }: Store, a: string, b: string): Promise<boolean> {
   const both = [a, b];
   const blocks = query.selectFrom('blocks').select('blockerId');

@@ -2,21 +2,27 @@ import { sql } from 'kysely';
 import type { Transaction } from '../db/store';
 import type { ConnectionRow } from './tables';
 
-/** The caller holds both members' locks, so that neither name changes before the edges can be seen. */
-export async function addEdges(
-  tx: Transaction,
-  { id, requesterId, addresseeId }: ConnectionRow,
-  now: number,
-): Promise<void> {
-  await sql`
-    insert into connection_edges ("userId", "otherId", "otherNameKey", "connectionId", "connectedAt")
-    select case "userId" when ${requesterId} then ${addresseeId} else ${requesterId} end, "userId", "nameKey", ${id}, cast(${now} as bigint)
-    from profiles where "userId" in (${requesterId}, ${addresseeId})`.execute(tx.query);
+function edgesOf(rows: readonly ConnectionRow[]): { userId: string; otherId: string; connectionId: string }[] {
+  return rows.flatMap(({ id, requesterId, addresseeId }) => [
+    { userId: requesterId, otherId: addresseeId, connectionId: id },
+    { userId: addresseeId, otherId: requesterId, connectionId: id },
+  ]);
 }
 
-export async function removeEdges(tx: Transaction, { requesterId, addresseeId }: ConnectionRow): Promise<void> {
-  const both = [requesterId, addresseeId];
-  await tx.query.deleteFrom('connection_edges').where('userId', 'in', both).where('otherId', 'in', both).execute();
+/** The caller holds the members' locks, so that no name changes before the edges can be seen. */
+export async function addEdges(tx: Transaction, rows: readonly ConnectionRow[], now: number): Promise<void> {
+  const given = tx.dialect.rows({ userId: 'text', otherId: 'text', connectionId: 'text' }, edgesOf(rows));
+  await sql`
+    insert into connection_edges ("userId", "otherId", "connectionId", "otherNameKey", "connectedAt")
+    select given.*, (select "nameKey" from profiles where profiles."userId" = given."otherId"), cast(${now} as bigint)
+    from ${given} as given`.execute(tx.query);
+}
+
+export async function removeEdges({ query, dialect }: Transaction, rows: readonly ConnectionRow[]): Promise<void> {
+  await query
+    .deleteFrom('connection_edges')
+    .where(dialect.amongRows(['userId', 'otherId'], edgesOf(rows)))
+    .execute();
 }
 
 /** Keeps others' lists sorted and searched by the member's present name. The caller holds the member's lock. */

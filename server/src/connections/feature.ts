@@ -1,22 +1,26 @@
 import { connectionsApi } from '@textile/contract';
 import type { Feature } from '../feature';
-import { actOnConnection } from './act';
+import { actionQueue } from './act';
 import { block, listBlocked, unblock } from './blocks';
 import { countNetwork } from './counts';
 import { listMutuals, loadDetails } from './details';
 import { listInvitations } from './invitations';
-import { invite } from './invite';
+import { invitationQueue } from './invite';
 import { listCatchUp, listConnections } from './list';
 import { savePrivateNote } from './privateNotes';
 import { announceDeparture } from './relationships';
 
 export const connections: Feature = {
   routes(api, ctx) {
-    api.route(connectionsApi.invite, ({ caller, body }) =>
-      invite(ctx, caller.userId, body.addresseeId, body.note ?? ''),
+    const invite = invitationQueue(ctx);
+    api.route(connectionsApi.invite, ({ caller, body: { addresseeId, note } }) =>
+      invite({ requesterId: caller.userId, addresseeId, note }),
     );
     for (const action of ['accept', 'decline', 'withdraw', 'remove'] as const) {
-      api.route(connectionsApi[action], ({ caller, params }) => actOnConnection(ctx, caller.userId, params.id, action));
+      const act = actionQueue(ctx, action);
+      api.route(connectionsApi[action], ({ caller, params }) =>
+        act({ actorId: caller.userId, connectionId: params.id }),
+      );
     }
     api.route(connectionsApi.invitations, ({ caller, query }) => listInvitations(ctx, caller.userId, query));
 

@@ -1,4 +1,4 @@
-export { connectedTo, notBlocked } from './conditions';
+export { blockBetween, connectedTo, notBlocked } from './conditions';
 export { countConnections, countMutuals } from './counts';
-export { COOLDOWN } from './rules';
+export { connectedBy, COOLDOWN } from './rules';
 export { loadRelationships } from './relationships';

@@ -1,14 +1,30 @@
 import type { Relationship } from '@textile/contract';
 import type { Context } from '../context';
 import { sharedRead } from '../db/sharedRead';
-import type { Store, Transaction } from '../db/store';
+import { memberLock, type Store, type Transaction } from '../db/store';
 import { otherSide, pairOf, relationshipIn } from './rules';
-import type { ConnectionRow } from './tables';
+import type { ConnectionRow, Sides } from './tables';
 
 export const pairLock = (a: string, b: string): string => `pair:${pairOf(a, b)}`;
 
-export function loadHistory({ query }: Store, a: string, b: string): Promise<ConnectionRow[]> {
-  return query.selectFrom('connections').selectAll().where('pair', '=', pairOf(a, b)).execute();
+/** Sorted, so that two batches never wait on each other. */
+export function lockBatch(tx: Transaction, memberIds: readonly string[], pairs: readonly Sides[]): Promise<void> {
+  const pairLocks = pairs.map(({ requesterId, addresseeId }) => pairLock(requesterId, addresseeId));
+  return tx.lock(...memberIds.map(memberLock).sort(), ...pairLocks.sort());
+}
+
+/** Every invitation that each of the pairs has had. */
+export async function loadHistories(
+  { query, dialect }: Store,
+  pairs: readonly string[],
+): Promise<(pair: string) => ConnectionRow[]> {
+  const rows = await query.selectFrom('connections').selectAll().where(dialect.among('pair', pairs)).execute();
+  return (pair) => rows.filter((row) => row.pair === pair);
+}
+
+export async function loadHistory(store: Store, a: string, b: string): Promise<ConnectionRow[]> {
+  const pair = pairOf(a, b);
+  return (await loadHistories(store, [pair]))(pair);
 }
 
 const readDealings = sharedRead(
@@ -63,4 +79,9 @@ export function announceRelationship(
 ): void {
   const relationship = relationshipIn(history, viewerId, ctx.clock.now());
   tx.afterCommit(() => ctx.events.emit([viewerId], 'connection:update', { memberId, relationship }));
+}
+
+export function announceToBoth(ctx: Context, tx: Transaction, row: Sides, history: readonly ConnectionRow[]): void {
+  announceRelationship(ctx, tx, row.requesterId, row.addresseeId, history);
+  announceRelationship(ctx, tx, row.addresseeId, row.requesterId, history);
 }

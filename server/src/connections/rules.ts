@@ -1,7 +1,8 @@
 import type { ConnectionAction, ConnectionStatus, Relationship } from '@textile/contract';
 import { DAY, isoTime } from '../adapters/clock';
+import { newId } from '../db/ids';
 import { Refusal } from '../refusal';
-import type { ConnectionRow } from './tables';
+import type { ConnectionRow, Sides } from './tables';
 
 // The whole lifecycle, with no database in it:
 //
@@ -37,31 +38,43 @@ export const pairOf = (a: string, b: string): string => (a < b ? `${a}:${b}` : `
 export const isLive = (row: Dealing): boolean => row.status === 'pending' || row.status === 'accepted';
 export const hasBeenConnected = (history: readonly ConnectionRow[]): boolean =>
   history.some((row) => row.status === 'accepted' || row.status === 'removed');
-export const otherSide = (row: Pick<ConnectionRow, 'requesterId' | 'addresseeId'>, userId: string): string =>
+export const otherSide = (row: Sides, userId: string): string =>
   row.requesterId === userId ? row.addresseeId : row.requesterId;
 
-/** The row of the pair's history after the action, or undefined if the actor has already done it. */
+/** A row of a pair's history as an action left it, with that whole history. */
+export interface Step {
+  row: ConnectionRow;
+  history: readonly ConnectionRow[];
+  /** The actor had already done it, so nothing changed. */
+  isRepeat: boolean;
+}
+
 export function applyAction(
   history: readonly ConnectionRow[],
   row: ConnectionRow,
   action: ConnectionAction,
   actorId: string,
   now: number,
-): ConnectionRow | undefined {
+): Step {
   const { from, to, by } = TRANSITIONS[action];
   const { status } = row;
   if (!by.some((side) => row[side] === actorId)) throw new Refusal('forbidden');
-  if (status === to && (row.endedBy ?? actorId) === actorId) return undefined;
+  if (status === to && (row.endedBy ?? actorId) === actorId) return { row, history, isRepeat: true };
   if (status !== from) {
     const relationship = relationshipIn(history, actorId, now);
     throw new Refusal('connection_changed', { status, message: WHAT_HAPPENED[status], relationship });
   }
-  return {
+  const changed = {
     ...row,
     status: to,
+    // A pair has one conversation, however often it parts and connects.
+    ...(action === 'accept' && {
+      conversationId: history.find((one) => one.conversationId)?.conversationId ?? newId(),
+    }),
     ...((action === 'accept' || action === 'decline') && { respondedAt: now }),
     ...(action !== 'accept' && { endedAt: now, endedBy: actorId }),
   };
+  return { row: changed, history: history.map((one) => (one === row ? changed : one)), isRepeat: false };
 }
 
 /** What blocking does to the pair's live row. */
@@ -85,10 +98,14 @@ export function waitBeforeInviting(history: readonly Dealing[], requesterId: str
   return { code: declinedAt >= cappedSince ? 'invitation_cooldown' : 'invitation_limit', until };
 }
 
+export function connectedBy(connectionId: string, conversationId: string): Relationship {
+  return { state: 'connected', connectionId, conversationId };
+}
+
 /** Where the viewer stands with the other member, given the pair's history. */
 export function relationshipIn(history: readonly Dealing[], viewerId: string, now: number): Relationship {
   const live = history.find(isLive);
-  if (live?.conversationId) return { state: 'connected', connectionId: live.id, conversationId: live.conversationId };
+  if (live?.conversationId) return connectedBy(live.id, live.conversationId);
   if (live) return { state: live.requesterId === viewerId ? 'sent' : 'received', connectionId: live.id };
   const wait = waitBeforeInviting(history, viewerId, now);
   return wait ? { state: 'none', canInviteAt: isoTime(wait.until) } : { state: 'none' };

@@ -15,6 +15,8 @@ export interface ConnectionRow {
   endedBy: string | null;
 }
 
+export type Sides = Pick<ConnectionRow, 'requesterId' | 'addresseeId'>;
+
 export interface ConnectionTables {
   /** Every invitation ever sent, and what became of it. */
   connections: ConnectionRow;

@@ -10,18 +10,35 @@ interface Waiting<Item, Outcome> {
 
 /**
  * Hands items to `work` in the order given, one batch at a time: whatever arrived while the last batch ran is the next.
- * `work` answers with one outcome for each item, and must be safe to repeat.
+ * `work` answers each item with its outcome or its own error, and must be safe to repeat.
+ * An item that shares one of its `subjects` with an earlier one waits for a later batch.
  */
 export function inBatches<Item, Outcome>(
-  work: (items: Item[]) => Promise<Outcome[]>,
+  work: (items: Item[]) => Promise<(Outcome | Error)[]>,
+  subjectsOf: (item: Item) => string[] = () => [],
 ): (item: Item) => Promise<Outcome> {
-  const queue: Waiting<Item, Outcome>[] = [];
+  let queue: Waiting<Item, Outcome>[] = [];
   let isRunning = false;
+
+  function takeBatch(): Waiting<Item, Outcome>[] {
+    const [batch, later]: [typeof queue, typeof queue] = [[], []];
+    const taken = new Set<string>();
+    for (const waiting of queue) {
+      const subjects = subjectsOf(waiting.item);
+      const mustWait = batch.length === LARGEST_BATCH || subjects.some((subject) => taken.has(subject));
+      (mustWait ? later : batch).push(waiting);
+      for (const subject of subjects) taken.add(subject);
+    }
+    queue = later;
+    return batch;
+  }
 
   async function run(batch: Waiting<Item, Outcome>[]): Promise<void> {
     try {
       const outcomes = await work(batch.map(({ item }) => item));
-      outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
+      outcomes.forEach((outcome, index) =>
+        outcome instanceof Error ? batch[index]?.reject(outcome) : batch[index]?.resolve(outcome),
+      );
     } catch (error) {
       if (batch.length === 1 || isOutage(error)) for (const { reject } of batch) reject(error);
       // Tried alone, the item at fault takes no other with it.
@@ -30,7 +47,7 @@ export function inBatches<Item, Outcome>(
   }
 
   async function drain(): Promise<void> {
-    while (queue.length > 0) await run(queue.splice(0, LARGEST_BATCH));
+    while (queue.length > 0) await run(takeBatch());
     isRunning = false;
   }
 

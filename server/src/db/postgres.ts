@@ -1,15 +1,20 @@
-import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../adapters/clock';
 import { isOutage } from './errors';
 import type { Dialect, Engine } from './store';
 import type { Tables } from './tables';
+import { together } from './together';
 
 const dialect: Dialect = {
   name: 'postgres',
   textType: sql`text collate "C"`,
   among: (column, values) => sql`${sql.ref(column)} = any(${values}::text[])`,
+  amongRows(columns, rows) {
+    const lists = columns.map((column) => sql`${rows.map((row) => row[column])}::text[]`);
+    return sql`(${sql.join(columns.map(sql.ref))}) in (select * from unnest(${sql.join(lists)}))`;
+  },
   contains: (column, part) => sql`strpos(${sql.ref(column)}, ${part}) > 0`,
   rows(columns, rows) {
     const types = Object.entries(columns).map(([name, kind]) => `"${name}" ${kind === 'text' ? 'text' : 'bigint'}`);
@@ -21,6 +26,29 @@ const MAX_PREPARED_STATEMENTS = 1000;
 const QUERY_TIMEOUT = 30 * SECOND;
 const ALWAYS_BRIEF = /^(begin|commit|rollback|select 1)$/;
 const LOCK = 'select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest($1::text[]) as name';
+
+const kyselyOn = (pool: PostgresPool): Kysely<Tables> => new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+/** Kysely's own transaction waits for each answer before it sends the next statement. This one does not. */
+async function inTransaction<T>(client: PostgresPoolClient, work: (query: Kysely<Tables>) => Promise<T>): Promise<T> {
+  const lent = { query: client.query, release: () => {} };
+  const query = kyselyOn({ connect: async () => lent, end: async () => {} });
+  try {
+    const [, result] = await together(client.query('begin', []), work(query));
+    const { command } = await client.query('commit', []);
+    if (String(command) !== 'COMMIT') throw new Error('A failed statement undid its transaction');
+    return result;
+  } catch (error) {
+    // Only a lost connection fails to roll back, and the first error says more.
+    await client.query('rollback', []).catch(() => {});
+    throw error;
+  } finally {
+    lent.query = () => {
+      throw new Error('The transaction has ended');
+    };
+    client.release();
+  }
+}
 
 export function openPostgres(url: string, log: Logger): Engine {
   // Times and counts are bigint, and all fit in a number.
@@ -34,6 +62,7 @@ export function openPostgres(url: string, log: Logger): Engine {
     max: 16,
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
+    pipeline: true,
     options: '-c jit=off',
   });
   // An unheard error event would end the process. The query in flight fails by itself.
@@ -60,10 +89,14 @@ export function openPostgres(url: string, log: Logger): Engine {
         values,
         query_timeout: values.length > 0 || ALWAYS_BRIEF.test(text) ? QUERY_TIMEOUT : undefined,
       };
+      // The statements of one tick leave in one packet.
+      const { stream } = client.connection;
+      stream.cork();
+      process.nextTick(() => stream.uncork());
       try {
         return await client.query(statement);
       } catch (error) {
-        if (isOutage(error)) fault = error;
+        if (isOutage(error) || text === 'rollback') fault ??= error;
         throw error;
       }
     }
@@ -74,11 +107,10 @@ export function openPostgres(url: string, log: Logger): Engine {
     };
   }
 
-  const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
   return {
-    query,
+    query: kyselyOn({ connect, end: () => pool.end() }),
     dialect,
-    atomically: (work) => query.transaction().execute(work),
+    atomically: async (work) => inTransaction(await connect(), work),
     lock: async (tx, lockNames) => void (await tx.executeQuery(CompiledQuery.raw(LOCK, [lockNames]))),
   };
 }

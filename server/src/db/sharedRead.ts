@@ -18,7 +18,7 @@ export function sharedRead<Row>(read: Read<Row>, keyOf: (row: Row) => string): R
 
   return async (store, keys) => {
     if (keys.length === 0) return [];
-    if (store.query.isTransaction) return read(store, keys);
+    if ('afterCommit' in store) return read(store, keys);
     const queue = queues.get(store) ?? inBatches((asks: (readonly string[])[]) => readForAll(store, asks));
     queues.set(store, queue);
     return queue(keys);

@@ -1,18 +1,29 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  type RawBuilder,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  type SqliteStatement,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Dialect, Engine } from './store';
 import type { Tables } from './tables';
+
+function fromJson<Row>(columns: readonly string[], rows: readonly Row[]): RawBuilder<Row> {
+  const picks = columns.map((name) => `value ->> '${name}' as "${name}"`);
+  return sql`(select ${sql.raw(picks.join(', '))} from jsonb_each(${JSON.stringify(rows)}))`;
+}
 
 const dialect: Dialect = {
   name: 'sqlite',
   textType: sql`text`,
   among: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  amongRows: (columns, rows) => sql`(${sql.join(columns.map(sql.ref))}) in ${fromJson(columns, rows)}`,
   contains: (column, part) => sql`instr(${sql.ref(column)}, ${part}) > 0`,
-  rows(columns, rows) {
-    const picks = Object.keys(columns).map((name) => `value ->> '${name}' as "${name}"`);
-    return sql`(select ${sql.raw(picks.join(', '))} from json_each(${JSON.stringify(rows)}))`;
-  },
+  rows: (columns, rows) => fromJson(Object.keys(columns), rows),
 };
 
 /** SQLite can undo schema changes, though Kysely assumes not. This makes a migration all or nothing. */

@@ -14,10 +14,18 @@ export interface Dialect {
   textType: RawBuilder<unknown>;
   /** `column in (values)`, as one statement whatever the number of values, none included. */
   among(column: string, values: readonly string[]): Expression<SqlBool>;
+  /** `among` for several columns at once: whether they equal those of any of the rows. */
+  amongRows<Column extends string>(
+    columns: readonly Column[],
+    rows: readonly Record<NoInfer<Column>, string>[],
+  ): Expression<SqlBool>;
   /** Whether the column holds `part`, with no wildcards. */
   contains(column: string, part: string): Expression<SqlBool>;
   /** The rows as a subquery with the given columns, for set-based writes with one parameter. */
-  rows<Row extends object>(columns: Record<keyof Row, ColumnKind>, rows: readonly Row[]): RawBuilder<Row>;
+  rows<Row extends object, Column extends keyof Row>(
+    columns: Record<Column, ColumnKind>,
+    rows: readonly Row[],
+  ): RawBuilder<Row>;
 }
 
 /** Somewhere to run queries: the database, or a transaction on it. */

@@ -1,11 +1,13 @@
 export { contactHashOf } from './basics';
 export {
   loadMember,
+  loadMemberRows,
   loadMembers,
   loadPeople,
   type MemberRow,
   memberColumns,
   personColumns,
+  type PersonRow,
   presentMember,
   presentMembers,
   presentPerson,

@@ -8,7 +8,7 @@ import { notFound } from '../refusal';
 export const personColumns = ['profiles.userId', 'profiles.name', 'profiles.headline', 'profiles.photo'] as const;
 export const memberColumns = [...personColumns, 'profiles.country', 'profiles.niche', 'profiles.skills'] as const;
 
-interface PersonRow {
+export interface PersonRow {
   userId: string;
   name: string;
   headline: string;
@@ -59,18 +59,21 @@ export async function loadPeople(ctx: Context, store: Store, ids: readonly strin
   return new Map(rows.map((row) => [row.userId, presentPerson(ctx, row)]));
 }
 
+export async function loadMemberRows(
+  { query, dialect }: Store,
+  ids: readonly string[],
+): Promise<Map<string, MemberRow>> {
+  const rows = await query.selectFrom('profiles').select(memberColumns).where(dialect.among('userId', ids)).execute();
+  return new Map(rows.map((row) => [row.userId, row]));
+}
+
 export async function loadMembers(
   ctx: Context,
   store: Store,
   viewerId: string,
   ids: readonly string[],
 ): Promise<Map<string, Member>> {
-  const rows = await store.query
-    .selectFrom('profiles')
-    .select(memberColumns)
-    .where(store.dialect.among('userId', ids))
-    .execute();
-  const members = await presentMembers(ctx, store, viewerId, rows);
+  const members = await presentMembers(ctx, store, viewerId, [...(await loadMemberRows(store, ids)).values()]);
   return new Map(members.map((member) => [member.id, member]));
 }
 

@@ -1,7 +1,7 @@
 import { notificationsApi } from '@textile/contract';
 import type { Feature } from '../feature';
 import { countUnread, listNotifications } from './inbox';
-import { markRead, retract } from './notify';
+import { markAllRead, markRead, retract } from './notify';
 import { changeSettings, loadSettings } from './settings';
 
 export const notifications: Feature = {
@@ -12,7 +12,7 @@ export const notifications: Feature = {
       ctx.db.transact((tx) => markRead(ctx, tx, { userId, id })),
     );
     api.route(notificationsApi.readAll, ({ caller: { userId } }) =>
-      ctx.db.transact((tx) => markRead(ctx, tx, { userId })),
+      ctx.db.transact((tx) => markAllRead(ctx, tx, userId)),
     );
     api.route(notificationsApi.settings, ({ caller }) => loadSettings(ctx.db, caller.userId));
     api.route(notificationsApi.changeSettings, ({ caller, body }) => changeSettings(ctx, caller.userId, body));

@@ -1,1 +1,1 @@
-export { markRead, type NewNotification, notify, retract, retractBetween } from './notify';
+export { markRead, notify, retract } from './notify';

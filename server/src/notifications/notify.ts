@@ -1,16 +1,23 @@
 import type { NotificationKind } from '@textile/contract';
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import { blockBetween } from '../connections';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Transaction } from '../db/store';
-import { loadPeople } from '../members';
+import { type PersonRow, presentPerson } from '../members';
 import { presentNotification } from './present';
 import type { NotificationRow } from './tables';
 
-export type NewNotification = Pick<NotificationRow, 'userId' | 'kind' | 'refId' | 'actorId'>;
+type NewNotification = Pick<NotificationRow, 'userId' | 'kind' | 'refId' | 'actorId'>;
 /** The notifications about a subject, to a member or from a member. Further columns narrow the choice. */
 type Choice = ({ kind: NotificationKind; refId: string } | { userId: string } | { actorId: string }) &
   Partial<NewNotification & { id: string }>;
+
+const ACTOR = sql.raw(
+  ['name', 'headline', 'photo']
+    .map((column) => `(select ${column} from profiles where "userId" = "actorId") as ${column}`)
+    .join(', '),
+);
 
 /**
  * Stores the notifications in one statement and emits them after commit. It leaves out one's own acts, muted kinds
@@ -28,22 +35,19 @@ export async function notify(ctx: Context, tx: Transaction, wanted: readonly New
     { id: 'text', userId: 'text', kind: 'text', refId: 'text', actorId: 'text', createdAt: 'integer' },
     [...distinct.values()].map((one) => ({ ...one, id: newId(), createdAt: ctx.clock.now() })),
   );
-  const { rows } = await sql<NotificationRow>`
+  const { rows } = await sql<NotificationRow & Omit<PersonRow, 'userId'>>`
     insert into notifications (id, "userId", kind, "refId", "actorId", read, "createdAt")
     select id, "userId", kind, "refId", "actorId", 0, "createdAt" from ${given} as given
     where not exists (select 1 from muted_notifications as muted where muted."userId" = given."userId" and muted.kind = given.kind)
-      and not exists (select 1 from blocks where "blockerId" = given."userId" and "blockedId" = given."actorId")
-      and not exists (select 1 from blocks where "blockerId" = given."actorId" and "blockedId" = given."userId")
+      and not ${blockBetween('given.userId', 'given.actorId')}
     on conflict ("refId", kind, "userId", "actorId") do update set read = 0, "createdAt" = excluded."createdAt"
       where notifications.read = 1
-    returning *`.execute(tx.query);
-  if (rows.length === 0) return;
+    returning *, ${ACTOR}`.execute(tx.query);
 
-  const actors = await loadPeople(ctx, tx, [...new Set(rows.map((row) => row.actorId))]);
   tx.afterCommit(() => {
     for (const row of rows) {
-      const actor = actors.get(row.actorId);
-      if (actor) ctx.events.emit([row.userId], 'notification:new', presentNotification(row, actor));
+      const actor = presentPerson(ctx, { ...row, userId: row.actorId });
+      ctx.events.emit([row.userId], 'notification:new', presentNotification(row, actor));
     }
   });
 }
@@ -52,35 +56,28 @@ function announceChange(ctx: Context, tx: Transaction, changed: { userId: string
   tx.afterCommit(() => ctx.events.emit([...new Set(changed.map(({ userId }) => userId))], 'notification:update'));
 }
 
-export async function markRead(ctx: Context, tx: Transaction, choice: Choice): Promise<void> {
-  const changed = await tx.query
-    .updateTable('notifications')
-    .set({ read: 1 })
-    .where((eb) => eb.and({ ...choice, read: 0 }))
-    .returning('userId')
-    .execute();
-  announceChange(ctx, tx, changed);
+function chosen({ dialect }: Transaction, choices: readonly Choice[]): Expression<SqlBool> {
+  const rows = choices as readonly Record<string, string>[];
+  return dialect.amongRows(Object.keys(rows[0] ?? {}), rows);
 }
 
-/** Takes the notifications back. */
-export async function retract(ctx: Context, tx: Transaction, choice: Choice): Promise<void> {
-  announceChange(
-    ctx,
-    tx,
-    await tx.query
-      .deleteFrom('notifications')
-      .where((eb) => eb.and(choice))
-      .returning('userId')
-      .execute(),
-  );
+async function markReadWhere(ctx: Context, tx: Transaction, condition: Expression<SqlBool>): Promise<void> {
+  const changed = tx.query.updateTable('notifications').set({ read: 1 }).where(condition);
+  announceChange(ctx, tx, await changed.returning('userId').execute());
 }
 
-export async function retractBetween(ctx: Context, tx: Transaction, a: string, b: string): Promise<void> {
-  const changed = await tx.query
-    .deleteFrom('notifications')
-    .where('userId', 'in', [a, b])
-    .where('actorId', 'in', [a, b])
-    .returning('userId')
-    .execute();
-  announceChange(ctx, tx, changed);
+/** The choices must all name the same columns. */
+export async function markRead(ctx: Context, tx: Transaction, ...choices: Choice[]): Promise<void> {
+  // With `read = 0`, PostgreSQL would walk every unread notification whenever it last counted few.
+  if (choices.length > 0) await markReadWhere(ctx, tx, sql`${chosen(tx, choices)} and read <> 1`);
+}
+
+export function markAllRead(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  return markReadWhere(ctx, tx, sql`"userId" = ${userId} and read = 0`);
+}
+
+/** Takes the notifications back. The choices must all name the same columns. */
+export async function retract(ctx: Context, tx: Transaction, ...choices: Choice[]): Promise<void> {
+  const taken = tx.query.deleteFrom('notifications').where(chosen(tx, choices));
+  announceChange(ctx, tx, await taken.returning('userId').execute());
 }
