@@ -3,8 +3,8 @@ import { endpoints } from './endpoint';
 import { email, id, lengthOf } from './fields';
 import { problem } from './problems';
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 
 const typedPassword = z
   .string()
@@ -30,15 +30,15 @@ export function plainDigits(typed: string): string {
     });
 }
 
-export const oneTimeCode = z
+const oneTimeCode = z
   .string()
   .overwrite(plainDigits)
   .refine((value) => /^\d{6}$/.test(value), problem('code'));
 
-export const staffRoleSchema = z.enum(['editor', 'moderator']);
+const staffRoleSchema = z.enum(['editor', 'moderator']);
 export type StaffRole = z.output<typeof staffRoleSchema>;
 
-export const accountSchema = z
+const accountSchema = z
   .object({
     user: z.object({
       id,
@@ -51,7 +51,7 @@ export const accountSchema = z
   .meta({ id: 'Account' });
 export type Account = z.output<typeof accountSchema>;
 
-export const sessionSchema = accountSchema.extend({ token: z.string() }).meta({ id: 'Session' });
+const sessionSchema = accountSchema.extend({ token: z.string() }).meta({ id: 'Session' });
 export type Session = z.output<typeof sessionSchema>;
 
 export const accountsApi = endpoints({

@@ -37,7 +37,7 @@ export interface UnreadUpdate {
 
 export type Acknowledgement<T = unknown> = ({ ok: true } & T) | { ok: false; code: RefusalCode };
 
-export const conversationSchema = z
+const conversationSchema = z
   .object({
     id,
     member: memberSchema.describe('The other side'),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoints, pageOf, pageQuery } from './endpoint';
-import { id, idParams, searchText, text, timestamp } from './fields';
+import { id, idParams, memberIdParams, searchText, text, timestamp } from './fields';
 import { memberSchema, personSchema } from './members';
 
 export const MAX_INVITATION_NOTE_LENGTH = 300;
@@ -10,7 +10,7 @@ export const connectionStatusSchema = z.enum(['pending', 'accepted', 'declined',
 export type ConnectionStatus = z.output<typeof connectionStatusSchema>;
 export type ConnectionAction = 'accept' | 'decline' | 'withdraw' | 'remove';
 
-export const connectionSchema = z
+const connectionSchema = z
   .object({
     id,
     status: connectionStatusSchema,
@@ -23,7 +23,7 @@ export const connectionSchema = z
   .meta({ id: 'Connection' });
 export type Connection = z.output<typeof connectionSchema>;
 
-export const keptConnectionSchema = z
+const keptConnectionSchema = z
   .object({
     ...connectionSchema.shape,
     connectedAt: timestamp,
@@ -33,7 +33,7 @@ export const keptConnectionSchema = z
   .meta({ id: 'KeptConnection' });
 export type KeptConnection = z.output<typeof keptConnectionSchema>;
 
-export const invitationSchema = z
+const invitationSchema = z
   .object({
     ...connectionSchema.shape,
     sameNiche: z.boolean(),
@@ -43,7 +43,7 @@ export const invitationSchema = z
   .meta({ id: 'Invitation' });
 export type Invitation = z.output<typeof invitationSchema>;
 
-export const connectionDetailsSchema = z
+const connectionDetailsSchema = z
   .object({
     connection: keptConnectionSchema.pick({ conversationId: true, connectedAt: true, lastInTouchAt: true }).nullable(),
     invitation: connectionSchema.pick({ id: true, note: true, createdAt: true }).nullable(),
@@ -55,10 +55,10 @@ export const connectionDetailsSchema = z
   .meta({ id: 'ConnectionDetails' });
 export type ConnectionDetails = z.output<typeof connectionDetailsSchema>;
 
-export const blockedPersonSchema = personSchema.extend({ blockedAt: timestamp });
+const blockedPersonSchema = personSchema.extend({ blockedAt: timestamp });
 export type BlockedPerson = z.output<typeof blockedPersonSchema>;
 
-export const networkCountsSchema = z.object({ connections: z.int(), incoming: z.int(), sent: z.int() });
+const networkCountsSchema = z.object({ connections: z.int(), incoming: z.int(), sent: z.int() });
 export type NetworkCounts = z.output<typeof networkCountsSchema>;
 
 export const connectionSortSchema = z.enum(['newest', 'name', 'out_of_touch']);
@@ -68,7 +68,6 @@ export const invitationBoxSchema = z.enum(['incoming', 'sent']);
 export type InvitationBox = z.output<typeof invitationBoxSchema>;
 
 const action = { method: 'POST', params: idParams, response: connectionSchema } as const;
-export const memberIdParams = z.object({ memberId: id });
 
 export const connectionsApi = endpoints({
   invite: {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { countrySchema } from './countries';
 import { endpoints, filterBy, pageOf, pageQuery } from './endpoint';
-import { id, searchText } from './fields';
+import { memberIdParams, searchText } from './fields';
 import { memberSchema } from './members';
 import { nicheSchema } from './niches';
 
@@ -9,7 +9,7 @@ export const MAX_HASHES_PER_CALL = 1000;
 export const MAX_STORED_HASHES = 10_000;
 export const MAX_HASHES_PER_DAY = 20_000;
 
-export const memberSearchSchema = pageQuery.extend({
+const memberSearchSchema = pageQuery.extend({
   q: searchText.optional().describe('Parts of a name, in any order'),
   niche: filterBy(nicheSchema),
   country: filterBy(countrySchema),
@@ -17,7 +17,7 @@ export const memberSearchSchema = pageQuery.extend({
 });
 export type MemberSearchQuery = z.output<typeof memberSearchSchema>;
 
-export const suggestionSchema = z
+const suggestionSchema = z
   .object({
     member: memberSchema,
     score: z.int(),
@@ -33,10 +33,10 @@ const contactHash = z
   .toLowerCase()
   .regex(/^[0-9a-f]{64}$/, 'Send the SHA-256 hash of each address, as 64 hexadecimal digits');
 
-export const contactSettingsSchema = z.object({ findable: z.boolean(), storedHashes: z.int() });
+const contactSettingsSchema = z.object({ findable: z.boolean(), storedHashes: z.int() });
 export type ContactSettings = z.output<typeof contactSettingsSchema>;
 
-const dismissal = { path: '/suggestions/dismissed/:memberId', params: z.object({ memberId: id }) };
+const dismissal = { path: '/suggestions/dismissed/:memberId', params: memberIdParams };
 
 export const discoveryApi = endpoints({
   search: {

@@ -42,6 +42,7 @@ export function line(bounds: Bounds): z.ZodString {
 
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
+export const memberIdParams = z.object({ memberId: id });
 export const timestamp = z.iso.datetime();
 export const day = z.iso.date();
 

@@ -5,7 +5,7 @@ import { id, line, timestamp } from './fields';
 import { nicheSchema } from './niches';
 import { skillList } from './skills';
 
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 export const MAX_HEADLINE_LENGTH = 120;
 export const MAX_PROFILE_SKILLS = 30;
 

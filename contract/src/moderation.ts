@@ -6,14 +6,14 @@ import { personSchema } from './members';
 /** This many open reports, each from a different member, hide an item until a moderator decides. */
 export const REPORTS_THAT_HIDE = 3;
 
-export const reportTargetSchema = z.enum(['post', 'comment', 'profile', 'opportunity']);
+const reportTargetSchema = z.enum(['post', 'comment', 'profile', 'opportunity']);
 export type ReportTarget = z.output<typeof reportTargetSchema>;
 
 export const reportReasons = ['spam', 'abuse', 'misleading', 'other'] as const;
-export const reportReasonSchema = z.enum(reportReasons);
+const reportReasonSchema = z.enum(reportReasons);
 export type ReportReason = z.output<typeof reportReasonSchema>;
 
-export const reportStatusSchema = z.enum(['open', 'actioned', 'dismissed']);
+const reportStatusSchema = z.enum(['open', 'actioned', 'dismissed']);
 export type ReportStatus = z.output<typeof reportStatusSchema>;
 
 const reportSubjectSchema = z.object({ targetType: reportTargetSchema, targetId: id });
@@ -22,7 +22,7 @@ export type ReportSubject = z.output<typeof reportSubjectSchema>;
 const newReportSchema = reportSubjectSchema.extend({ reason: reportReasonSchema });
 export type NewReport = z.output<typeof newReportSchema>;
 
-export const reportSchema = newReportSchema
+const reportSchema = newReportSchema
   .extend({ id, reporterId: id, status: reportStatusSchema, createdAt: timestamp })
   .meta({ id: 'Report' });
 export type Report = z.output<typeof reportSchema>;
@@ -31,7 +31,7 @@ export type Report = z.output<typeof reportSchema>;
 export const queueBoxSchema = z.enum(['open', 'hidden']);
 export type QueueBox = z.output<typeof queueBoxSchema>;
 
-export const queueEntrySchema = reportSubjectSchema
+const queueEntrySchema = reportSubjectSchema
   .extend({
     owner: personSchema,
     title: z.string().nullable(),

@@ -6,10 +6,10 @@ import { niches, nicheSchema } from './niches';
 
 export const NEWS_LIMITS = { headline: 150, summary: 400, body: 20_000, sourceName: 120, region: 80 } as const;
 
-export const newsStatusSchema = z.enum(['draft', 'published', 'unpublished']);
+const newsStatusSchema = z.enum(['draft', 'published', 'unpublished']);
 export type NewsStatus = z.output<typeof newsStatusSchema>;
 
-export const newsItemSchema = z
+const newsItemSchema = z
   .object({
     id,
     headline: z.string(),

@@ -20,13 +20,13 @@ export const notificationKindSchema = z.enum([
 ]);
 export type NotificationKind = z.output<typeof notificationKindSchema>;
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({ id, kind: notificationKindSchema, refId: id, read: z.boolean(), createdAt: timestamp, actor: personSchema })
   .meta({ id: 'Notification' });
 export type Notice = z.output<typeof notificationSchema>;
 
 /** Whether the member wants each kind. */
-export const notificationSettingsSchema = z.record(notificationKindSchema, z.boolean());
+const notificationSettingsSchema = z.record(notificationKindSchema, z.boolean());
 export type NotificationSettings = z.output<typeof notificationSettingsSchema>;
 
 export const notificationsApi = endpoints({

@@ -11,7 +11,7 @@ import { skillList } from './skills';
 
 export const MAX_LISTING_TITLE_LENGTH = 150;
 export const MAX_LISTING_DESCRIPTION_LENGTH = 4000;
-export const MAX_LISTING_LOCATION_LENGTH = 120;
+const MAX_LISTING_LOCATION_LENGTH = 120;
 export const MAX_LISTING_SKILLS = 15;
 export const MAX_APPLICATION_MESSAGE_LENGTH = 1000;
 
@@ -21,7 +21,7 @@ export function expiryOf(deadline: string): number {
 }
 
 export const opportunityKinds = ['job', 'project', 'collaboration'] as const;
-export const opportunityKindSchema = z.enum(opportunityKinds);
+const opportunityKindSchema = z.enum(opportunityKinds);
 export type OpportunityKind = z.output<typeof opportunityKindSchema>;
 
 export const newOpportunitySchema = z.object({
@@ -38,7 +38,7 @@ export const newOpportunitySchema = z.object({
 });
 export type NewOpportunity = z.output<typeof newOpportunitySchema>;
 
-export const applicationSchema = z
+const applicationSchema = z
   .object({
     id,
     opportunityId: id,
@@ -51,12 +51,12 @@ export const applicationSchema = z
 export type Application = z.output<typeof applicationSchema>;
 export type ApplicationStatus = Application['status'];
 
-export const applicantSchema = applicationSchema
+const applicantSchema = applicationSchema
   .extend({ member: memberSchema, snapshot: profileSnapshotSchema.nullable() })
   .meta({ id: 'Applicant' });
 export type Applicant = z.output<typeof applicantSchema>;
 
-export const opportunitySchema = z
+const opportunitySchema = z
   .object({
     id,
     posterId: id,

@@ -8,7 +8,7 @@ import { problem } from './problems';
 export const MAX_POST_TITLE_LENGTH = 150;
 export const MAX_POST_LENGTH = 5000;
 export const MAX_POST_IMAGES = 4;
-export const MAX_COMMENT_LENGTH = 1000;
+const MAX_COMMENT_LENGTH = 1000;
 
 export const postTypeSchema = z.enum(['update', 'article', 'experience']);
 export type PostType = z.output<typeof postTypeSchema>;
@@ -20,7 +20,7 @@ const postStatusSchema = z.enum(['published', 'hidden', 'deleted']);
 /** Of a post or a comment. Only its author is ever shown one that is not published. */
 export type PostStatus = z.output<typeof postStatusSchema>;
 
-export const postSchema = z
+const postSchema = z
   .object({
     id,
     authorId: id,
@@ -56,7 +56,7 @@ export const postContentSchema = z
   .refine(({ body, imageUrls }) => !isBlank(body) || imageUrls.length > 0, { ...problem('required'), path: ['body'] });
 export type PostContent = z.output<typeof postContentSchema>;
 
-export const commentSchema = z
+const commentSchema = z
   .object({
     id,
     postId: id,

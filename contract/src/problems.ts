@@ -21,8 +21,8 @@ export const problemText = {
   too_many_images: 'Up to %{limit} images',
 } as const;
 
-export type Problem = keyof typeof problemText;
-export type ProblemValues = { limit?: number };
+type Problem = keyof typeof problemText;
+type ProblemValues = { limit?: number };
 
 /** The options of a `refine` that fails with the given problem. */
 export function problem(key: Problem, values: ProblemValues = {}): { params: ProblemValues & { key: Problem } } {

@@ -4,10 +4,10 @@ import { day, email, id, isBlank, line, text, webLink } from './fields';
 import { problem } from './problems';
 
 export const MAX_EXPERIENCE_ENTRIES = 50;
-export const MAX_EXPERIENCE_LINE_LENGTH = 120;
+const MAX_EXPERIENCE_LINE_LENGTH = 120;
 export const MAX_EXPERIENCE_DESCRIPTION_LENGTH = 1000;
 export const MAX_ACHIEVEMENTS = 20;
-export const MAX_ACHIEVEMENT_LENGTH = 200;
+const MAX_ACHIEVEMENT_LENGTH = 200;
 
 export const experienceSchema = z
   .object({

@@ -13,7 +13,7 @@ import {
 
 export * from './profileSections';
 
-export const profileSchema = memberSchema
+const profileSchema = memberSchema
   .extend({
     connectionCount: z.int(),
     experience: z.array(experienceSchema).describe('Current positions first, then the most recent'),

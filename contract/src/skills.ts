@@ -3,7 +3,7 @@ import { isStorable, lengthOf } from './fields';
 import { problem } from './problems';
 import { skillKey } from './textKeys';
 
-export const MAX_SKILL_LENGTH = 50;
+const MAX_SKILL_LENGTH = 50;
 export const SKILL_SEPARATORS = /[,;\r\n\v\f\u0085\u2028\u2029，；﹐﹔、､،؛]/;
 
 /** Splits typed skills at commas, semicolons and new lines, and keeps the first label of each key. */

@@ -6,7 +6,7 @@ type KeysOf<T> = {
   [K in keyof T & string]: T[K] extends string | { one: string; other: string } ? K : `${K}.${KeysOf<T[K]>}`;
 }[keyof T & string];
 
-export type TextKey = KeysOf<typeof en>;
+type TextKey = KeysOf<typeof en>;
 
 const i18n = new I18n({ en });
 

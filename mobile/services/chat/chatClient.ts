@@ -9,7 +9,7 @@ import type { FetchMessages, OutboxStore } from './types';
 
 // Nothing in this folder imports React Native, so that tests can run it in Node against the real server.
 
-export interface ChatOptions {
+interface ChatOptions {
   userId: string;
   transport: Transport;
   cache: QueryClient;

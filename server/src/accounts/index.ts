@@ -1,2 +1,2 @@
 export { staffRolesOf } from './roles';
-export { authenticate, type Caller, endSessions, isDueForCheck, resumeSession, sessionExists } from './sessions';
+export { authenticate, type Caller, isDueForCheck, resumeSession, sessionExists } from './sessions';

@@ -2,7 +2,7 @@ import type { ApplicationStatus, Niche, OpportunityKind } from '@textile/contrac
 import type { Flag } from '../db/store';
 
 /** What "For you" filters and sorts by. None of it changes after posting. */
-export interface ListingFacets {
+interface ListingFacets {
   id: string;
   posterId: string;
   kind: OpportunityKind;

@@ -1,1 +1,0 @@
-export { listingSkillRows, newListingRow } from './rows';
