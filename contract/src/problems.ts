@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 /** Why an input is refused, in English. The app runs the same keys through its translations. */
 export const problemText = {
-  invalid: 'This is not valid',
   required: 'This is required',
   too_short: 'Use at least %{limit} characters',
   too_long: 'Use at most %{limit} characters',
