@@ -1,5 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { closeApp, keychain, openApp, PASSWORD, press, screen, server, setConnected, type, waitFor } from './support';
+import { signOut } from '@/services/signOut';
+import {
+  act,
+  closeApp,
+  keychain,
+  openApp,
+  PASSWORD,
+  press,
+  screen,
+  server,
+  setConnected,
+  type,
+  waitFor,
+} from './support';
 
 test('a new member signs up and onboards, and the keychain keeps them signed in', async () => {
   await openApp();
@@ -52,4 +65,23 @@ test('a session ended elsewhere leads to Sign in and leaves the keychain', async
   await server.send(ivan, 'POST', '/auth/sign-out');
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
   await waitFor(() => expect(keychain.size).toBe(0));
+});
+
+test('sign-out warns before it wipes a note that has not been sent', async () => {
+  const [cem, dia] = [await server.member('Cem'), await server.member('Dia')];
+  await openApp(cem, `/member/${dia.id}`);
+  await press('Connect: Dia');
+  await type('Note (optional)', 'From the fair');
+  await press('Close');
+
+  const asked = signOut();
+  await screen.findByText(/^1 draft or message has not been sent/);
+  await press('Cancel');
+  await asked;
+  await press('Connect: Dia');
+  expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue('From the fair');
+
+  await type('Note (optional)', ' ');
+  await act(signOut);
+  expect(keychain.size).toBe(0);
 });
