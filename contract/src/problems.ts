@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 /** Why an input is refused, in English. The app runs the same keys through its translations. */
 export const problemText = {
-  invalid: 'This is not valid',
   required: 'This is required',
   too_short: 'Use at least %{limit} characters',
   too_long: 'Use at most %{limit} characters',
@@ -21,8 +20,8 @@ export const problemText = {
   too_many_images: 'Up to %{limit} images',
 } as const;
 
-export type Problem = keyof typeof problemText;
-export type ProblemValues = { limit?: number };
+type Problem = keyof typeof problemText;
+type ProblemValues = { limit?: number };
 
 /** The options of a `refine` that fails with the given problem. */
 export function problem(key: Problem, values: ProblemValues = {}): { params: ProblemValues & { key: Problem } } {
