@@ -24,6 +24,8 @@ export interface Context {
   /** Signs media links. It lives in the database, so that every server has the same one. */
   signingKey: string;
   features: readonly Feature[];
+  /** Aborts when the server begins to close, so that background work ends before the database does. */
+  closing: AbortSignal;
   /** The base of links that leave the server. */
   publicUrl(): string;
 }

@@ -47,6 +47,7 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
   await migrate(db);
 
   let address = '';
+  const closing = new AbortController();
   const io: SocketServer = new Server({ serveClient: false, cors: { origin: '*' } });
   const cluster = config.REDIS_URL ? await joinCluster(config.REDIS_URL, io, log) : undefined;
   const ctx: Context = {
@@ -61,6 +62,7 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
     cluster,
     mediaFiles: await openMediaFiles(config),
     signingKey: await loadSecret(db, 'media-links'),
+    closing: closing.signal,
     publicUrl: () => config.PUBLIC_URL ?? address,
   };
   const app = await createApp(ctx, options.webFolder);
@@ -84,6 +86,7 @@ export async function assembleServer(config: Config, options: ServerOptions = {}
       return address;
     },
     async close() {
+      closing.abort();
       // Dropping the transports, and not the sockets, tells clients to come back.
       io.use((_, next) => next(new Error('unavailable')));
       io.engine.close();

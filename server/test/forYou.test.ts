@@ -1,8 +1,8 @@
 import { connectionsApi, matchScore, opportunitiesApi as api, opportunityKinds, sharedSkills } from '@textile/contract';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { newId } from '../src/db/ids';
-import { MEMBERS_PER_SLICE } from '../src/opportunities/announce';
+import { finishAnnouncing, MEMBERS_PER_SLICE } from '../src/opportunities/announce';
 import { DAY, refusal, type TestServer, testServer } from './support';
 import { byId, postListing } from './support/listings';
 
@@ -143,5 +143,22 @@ describe('a new listing', () => {
     await server.restart();
     await server.running.sweep();
     expect(await notified(server, listing)).toEqual(everyone.slice(500));
+  });
+
+  test('stops quietly with its server, and leaves the rest to the next', async () => {
+    const server = await testServer();
+    const [poster, mei] = [await server.member('Inês'), await server.member('Mei', { skills: ['Jacquard'] })];
+    const everyone = [mei.id, ...(await copiesOf(server, mei, 4 * MEMBERS_PER_SLICE))].sort();
+    const listing = await postListing(poster, { skills: ['jacquard'] });
+    await server.running.sweep();
+    await server.query.deleteFrom('notifications').execute();
+    await server.query.updateTable('opportunities').set({ announcedUpTo: '' }).execute();
+
+    const warn = vi.spyOn(server.running.ctx.log, 'warn');
+    const announcing = finishAnnouncing(server.running.ctx);
+    await server.restart(() => announcing);
+    expect(warn).not.toHaveBeenCalled();
+    await server.running.sweep();
+    expect(await notified(server, listing)).toEqual(everyone);
   });
 });

@@ -79,7 +79,9 @@ async function announceAllWaiting(ctx: Context): Promise<void> {
     .where('announcedUpTo', 'is not', null)
     .orderBy('id')
     .limit(1);
-  for (let next = await oldestWaiting.executeTakeFirst(); next; next = await oldestWaiting.executeTakeFirst()) {
+  while (!ctx.closing.aborted) {
+    const next = await oldestWaiting.executeTakeFirst();
+    if (!next) return;
     await announceToNextSlice(ctx, next.id);
   }
 }
@@ -90,7 +92,10 @@ const lastRuns = new WeakMap<Context, Promise<void>>();
 export function finishAnnouncing(ctx: Context): Promise<void> {
   const run = (lastRuns.get(ctx) ?? Promise.resolve())
     .then(() => announceAllWaiting(ctx))
-    .catch((err: unknown) => ctx.log.warn({ err }, 'Announcing a listing stopped, and resumes at the next sweep'));
+    .catch((err: unknown) => {
+      // The database may close under the slice in hand, which the next server then repeats.
+      if (!ctx.closing.aborted) ctx.log.warn({ err }, 'Announcing a listing stopped, and resumes at the next sweep');
+    });
   lastRuns.set(ctx, run);
   return run;
 }
