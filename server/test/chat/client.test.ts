@@ -153,6 +153,7 @@ test('a count heard just before a drop does not replace the one fetched after it
   const heard = new Promise((resolve) => app.transport.on('unread:update', resolve));
   await meis.say('Heard');
   await heard;
+  app.transport.loses = () => true;
   app.transport.close();
   await meis.say('Missed');
   app.transport.open();
