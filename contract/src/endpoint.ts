@@ -43,7 +43,7 @@ export const PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
 
 export const pageQuery = z.object({
-  cursor: z.string().max(2000).optional(),
+  cursor: z.string().max(4000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;

@@ -1,9 +1,9 @@
-import { type Invitation, type InvitationBox, type Page, type PageQuery, skillKey } from '@textile/contract';
+import { type Invitation, type InvitationBox, type Page, type PageQuery, sharedSkills } from '@textile/contract';
 import type { Context } from '../context';
 import { cutPage, pastPosition, readCursor, timeAndId } from '../db/paging';
 import { memberColumns, presentMember } from '../members';
 import { countMutuals } from './counts';
-import { presentConnection } from './present';
+import { presentConnection, shownColumns } from './present';
 import { relationshipIn } from './rules';
 
 const SIDES = {
@@ -21,8 +21,7 @@ export async function listInvitations(
     .selectFrom('connections')
     .innerJoin('profiles', 'profiles.userId', other)
     .innerJoin('profiles as viewer', 'viewer.userId', own)
-    .selectAll('connections')
-    .select([...memberColumns, 'viewer.niche as viewerNiche', 'viewer.skills as viewerSkills'])
+    .select([...shownColumns, ...memberColumns, 'viewer.niche as viewerNiche', 'viewer.skills as viewerSkills'])
     .where(own, '=', userId)
     .where('status', '=', 'pending')
     .where(pastPosition(['connections.createdAt', 'connections.id'], 'desc', readCursor(cursor, timeAndId)))
@@ -34,19 +33,18 @@ export async function listInvitations(
   const { items, nextCursor } = cutPage(rows, limit, (row) => [row.createdAt, row.id]);
   if (!items[0]) return { items: [], nextCursor };
 
-  const ownSkills = new Set((JSON.parse(items[0].viewerSkills) as string[]).map(skillKey));
+  const ownSkills = JSON.parse(items[0].viewerSkills) as string[];
   const otherIds = items.map((row) => row.userId);
   const mutuals = await countMutuals(ctx.db, userId, otherIds);
   const now = ctx.clock.now();
   return {
     items: items.map((row) => {
       const member = presentMember(ctx, row, relationshipIn([row], userId, now));
-      return {
-        ...presentConnection(row, member),
+      return Object.assign(presentConnection(row, member), {
         sameNiche: row.niche === row.viewerNiche,
-        sharedSkills: member.skills.filter((label) => ownSkills.has(skillKey(label))),
+        sharedSkills: sharedSkills(ownSkills, member.skills),
         mutualCount: mutuals.get(member.id) ?? 0,
-      };
+      });
     }),
     nextCursor,
   };

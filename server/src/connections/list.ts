@@ -6,7 +6,7 @@ import { cutPage, pastPosition, readCursor, textAndId, timeAndId } from '../db/p
 import type { Store } from '../db/store';
 import { memberColumns, presentMember } from '../members';
 import { amongConnectionsOf, connectedTo } from './conditions';
-import { presentConnection } from './present';
+import { presentConnection, shownColumns } from './present';
 import { pairOf, relationshipIn } from './rules';
 
 const CATCH_UP_AFTER = 60 * DAY;
@@ -71,8 +71,8 @@ async function loadKept(ctx: Context, userId: string, otherIds: string[]): Promi
     .innerJoin('profiles', (join) =>
       join.on('profiles.userId', '=', sql`case "requesterId" when ${userId} then "addresseeId" else "requesterId" end`),
     )
-    .selectAll('connections')
     .select([
+      ...shownColumns,
       ...memberColumns,
       // Both sides hold the same time. Naming one would tempt the planner to scan all of that member's conversations.
       sql<number>`(select max("lastInTouchAt") from conversation_members as thread where thread."conversationId" = connections."conversationId")`.as(
@@ -92,12 +92,13 @@ async function loadKept(ctx: Context, userId: string, otherIds: string[]): Promi
   const now = ctx.clock.now();
   return rows
     .sort((a, b) => otherIds.indexOf(a.userId) - otherIds.indexOf(b.userId))
-    .map((row) => ({
-      ...presentConnection(row, presentMember(ctx, row, relationshipIn([row], userId, now))),
-      connectedAt: isoTime(row.respondedAt),
-      lastInTouchAt: isoTime(row.lastInTouchAt),
-      privateNote: row.privateNote,
-    }));
+    .map((row) =>
+      Object.assign(presentConnection(row, presentMember(ctx, row, relationshipIn([row], userId, now))), {
+        connectedAt: isoTime(row.respondedAt),
+        lastInTouchAt: isoTime(row.lastInTouchAt),
+        privateNote: row.privateNote,
+      }),
+    );
 }
 
 export async function listConnections(ctx: Context, userId: string, choice: Choice): Promise<Page<KeptConnection>> {

@@ -1,18 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { savedSkillKey } from '@textile/contract';
 import type { Context } from '../context';
 import { pastPosition } from '../db/paging';
 import type { Store } from '../db/store';
+import { skillKeysOf } from '../members';
 import { Directory } from './directory';
 
 const BATCH_SIZE = 500;
 const MAX_WASTE = 0.5;
 const BEFORE_ANY_SAVE = -1;
-
-/** The keys of a profile's `skills` column. */
-export function skillKeysIn(skills: string): Set<string> {
-  return new Set((JSON.parse(skills) as string[]).map(savedSkillKey));
-}
 
 async function readProfilesInto(directory: Directory, { query }: Store, afterRevision: number): Promise<void> {
   let position: [number, string] = [afterRevision + 1, ''];
@@ -25,7 +20,7 @@ async function readProfilesInto(directory: Directory, { query }: Store, afterRev
       .orderBy('userId')
       .limit(BATCH_SIZE)
       .execute();
-    for (const row of rows) directory.put(row, skillKeysIn(row.skills));
+    for (const row of rows) directory.put(row, skillKeysOf(row));
 
     const last = rows[BATCH_SIZE - 1];
     if (!last) return;

@@ -52,7 +52,7 @@ export class Directory {
     return 1 - this.slotOf.size / (this.ids.length || 1);
   }
 
-  put({ userId, name, niche, country, joinedAt }: Profile, skillKeys: ReadonlySet<string>): void {
+  put({ userId, name, niche, country, joinedAt }: Profile, skillKeys: readonly string[]): void {
     this.remove(userId);
     const slot = this.ids.push(userId) - 1;
     const words = searchWords(name);

@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { COOLDOWN, countMutuals } from '../connections';
 import type { Context } from '../context';
 import { cursorText } from '../db/paging';
-import { canSeeMember, presentMembers } from '../members';
+import { canSeeMember, presentMembers, skillKeysOf } from '../members';
 import { notFound } from '../refusal';
-import { skillKeysIn } from './currentDirectory';
 import { nicheNumber } from './directory';
 import { rankedPage, type Ranking } from './ranking';
 
@@ -41,7 +40,7 @@ export async function listSuggestions(ctx: Context, viewerId: string, page: Page
     scorerIn(directory) {
       const { niches } = directory;
       const myNiche = nicheNumber(niche);
-      const sharedCounts = directory.countShared([...skillKeysIn(skills)]);
+      const sharedCounts = directory.countShared(skillKeysOf({ skills }));
       return (slot) => matchScore(niches[slot] === myNiche, sharedCounts[slot] ?? 0);
     },
     tie: newestFirst,

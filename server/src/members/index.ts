@@ -1,6 +1,5 @@
 export { contactHashOf } from './basics';
 export {
-  loadMember,
   loadMemberRows,
   loadMembers,
   loadPeople,
@@ -12,4 +11,5 @@ export {
   presentMembers,
   presentPerson,
 } from './present';
+export { skillKeysOf } from './skills';
 export { canSeeMember } from './visibility';

@@ -2,9 +2,10 @@ import { NICHE_POINTS, niches } from '@textile/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Store } from '../db/store';
+import { skillKeysOf } from '../members';
 import { notify } from '../notifications';
 import { findListing, listingLock } from './access';
-import { skillKeysOf, statusOf } from './rows';
+import { statusOf } from './rows';
 import type { ListingRow } from './tables';
 
 // A listing can match thousands of members, so it is announced to one slice of them at a time, each in a short

@@ -5,8 +5,8 @@ import { notBlocked } from '../connections';
 import type { Context } from '../context';
 import { cursorText, cutPage, pastPosition, readCursor } from '../db/paging';
 import { flag, type Store } from '../db/store';
+import { skillKeysOf } from '../members';
 import { loadListings, loadViewer } from './present';
-import { skillKeysOf } from './rows';
 
 /** The order, all descending: niche match, shared skills, time of posting, id. */
 const positionShape = z.tuple([z.literal([0, 1]), z.int().min(0), z.int(), cursorText]);

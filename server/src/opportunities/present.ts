@@ -80,19 +80,28 @@ export async function loadListings(ctx: Context, viewer: Viewer, ids: string[]):
   return rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map((row) => {
-      const { id, posterId, kind, title, description, niche, country, location, deadline, applicantCount } = row;
       const skills = JSON.parse(row.skills) as string[];
       return {
-        ...{ id, posterId, kind, title, description, niche, skills, country, location, deadline, applicantCount },
+        id: row.id,
+        posterId: row.posterId,
+        kind: row.kind,
+        title: row.title,
+        description: row.description,
+        niche: row.niche,
+        skills,
+        country: row.country,
+        location: row.location,
+        deadline: row.deadline,
+        applicantCount: row.applicantCount,
         poster: presentPerson(ctx, row),
         remote: row.remote === 1,
         status: statusOf(row, ctx.clock.now()),
         createdAt: isoTime(row.createdAt),
         closedAt: isoTime(row.closedAt),
-        sameNiche: niche === viewer.niche,
+        sameNiche: row.niche === viewer.niche,
         sharedSkills: sharedSkills(viewerSkills, skills),
         saved: row.savedAt !== null,
-        application: applications.get(id) ?? null,
+        application: applications.get(row.id) ?? null,
       };
     });
 }

@@ -1,6 +1,7 @@
-import { expiryOf, type NewOpportunity, type Opportunity, skillKey } from '@textile/contract';
+import { expiryOf, type NewOpportunity, type Opportunity } from '@textile/contract';
 import { newId } from '../db/ids';
 import { flag } from '../db/store';
+import { skillKeysOf } from '../members';
 import type { ListingRow, ListingSkillRow } from './tables';
 
 /** Expiry is decided here, on reading, so it is never late. */
@@ -9,8 +10,6 @@ export function statusOf(listing: ListingRow, now: number): Opportunity['status'
   if (listing.closedAt !== null) return 'closed';
   return now < listing.expiresAt ? 'open' : 'expired';
 }
-
-export const skillKeysOf = ({ skills }: { skills: string }): string[] => (JSON.parse(skills) as string[]).map(skillKey);
 
 export function newListingRow(posterId: string, given: NewOpportunity, now: number): ListingRow {
   const expiresAt = given.deadline ? expiryOf(given.deadline) : Number.MAX_SAFE_INTEGER;
