@@ -47,8 +47,10 @@ async function loadRows(
   // The page is cut first, so that the joins cost the same however many conversations the member has.
   const { rows } = await sql<ConversationRow>`
     select ${SELECTION},
-      (select "connectionId" from connection_edges where "userId" = page."userId" and "otherId" = page."otherId") as "connectionId",
-      (select "createdAt" from blocks where "blockerId" = page."userId" and "blockedId" = page."otherId") as "blockedAt"
+      case conversations."readOnly" when 0 then
+        (select "connectionId" from connection_edges where "userId" = page."userId" and "otherId" = page."otherId") end as "connectionId",
+      case conversations."readOnly" when 1 then
+        (select "createdAt" from blocks where "blockerId" = page."userId" and "blockedId" = page."otherId") end as "blockedAt"
     from (
       select * from conversation_members as side
       where side."userId" = ${viewerId} and ${sql.join(conditions, sql` and `)}

@@ -1,9 +1,12 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Store } from '../db/store';
 
-/** True where the member in `column` is connected to `userId`. */
+/**
+ * True where the member in `column` is connected to `userId`, by one look-up a row.
+ * Given `exists`, PostgreSQL would first read all the edges of a member who has thousands.
+ */
 export function connectedTo(userId: string, column: string): Expression<SqlBool> {
-  return sql`exists (select 1 from connection_edges as edge where edge."userId" = ${userId} and edge."otherId" = ${sql.ref(column)})`;
+  return sql`((select 1 from connection_edges as edge where edge."userId" = ${userId} and edge."otherId" = ${sql.ref(column)}) is not null)`;
 }
 
 /**

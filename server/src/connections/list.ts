@@ -42,7 +42,7 @@ function matching({ dialect }: Store, userId: string, q: string): Expression<Sql
 /** Conversations outlast connections. A plain page tests its few rows, and a search may have to test them all. */
 function threadsMatching(store: Store, userId: string, q: string): Expression<SqlBool> {
   const other = 'conversation_members.otherId';
-  return q ? amongConnectionsOf(userId, other, matching(store, userId, q)) : sql`${connectedTo(userId, other)} is true`;
+  return q ? amongConnectionsOf(userId, other, matching(store, userId, q)) : connectedTo(userId, other);
 }
 
 async function chooseMembers(

@@ -57,23 +57,31 @@ interface Job {
   reject(error: unknown): void;
 }
 
-/** Runs the jobs one after another, each in its own savepoint, and answers none until their shared commit is on disk. */
+type Answer = () => void;
+
+async function runJob(tx: Kysely<Tables>, job: Job): Promise<Answer> {
+  const result = await job.work(tx);
+  return () => job.resolve(result);
+}
+
+async function runInSavepoint(tx: Kysely<Tables>, job: Job): Promise<Answer> {
+  await tx.executeQuery(CompiledQuery.raw('savepoint job'));
+  const answer = await runJob(tx, job).catch(async (error: unknown) => {
+    // A full disk ends the whole transaction, and is then the reason to give to every job.
+    await tx.executeQuery(CompiledQuery.raw('rollback to job')).catch(() => Promise.reject(error));
+    return () => job.reject(error);
+  });
+  await tx.executeQuery(CompiledQuery.raw('release job'));
+  return answer;
+}
+
+/** Runs the jobs one after another, and answers none until their shared commit is on disk. */
 async function commitTogether(query: Kysely<Tables>, jobs: Job[]): Promise<void> {
-  const answers: (() => void)[] = [];
+  const answers: Answer[] = [];
   try {
     await query.transaction().execute(async (tx) => {
-      for (const job of jobs) {
-        await tx.executeQuery(CompiledQuery.raw('savepoint job'));
-        try {
-          const result = await job.work(tx);
-          answers.push(() => job.resolve(result));
-        } catch (error) {
-          // A full disk ends the whole transaction, and is then the reason to give to every job.
-          await tx.executeQuery(CompiledQuery.raw('rollback to job')).catch(() => Promise.reject(error));
-          answers.push(() => job.reject(error));
-        }
-        await tx.executeQuery(CompiledQuery.raw('release job'));
-      }
+      // A savepoint copies every page that changes, and a job on its own needs none.
+      for (const job of jobs) answers.push(await (jobs.length > 1 ? runInSavepoint : runJob)(tx, job));
     });
     for (const answer of answers) answer();
   } catch (error) {

@@ -1,4 +1,4 @@
-import { type ForYouQuery, type Niche, niches, type Opportunity, type Page } from '@textile/contract';
+import { type ForYouQuery, type Opportunity, type Page } from '@textile/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { notBlocked } from '../connections';
@@ -20,7 +20,7 @@ interface Ranked {
 
 /** One stretch of the order, within the viewer's niche or outside it. */
 interface Search {
-  niches: Niche[];
+  inNiches: Expression<SqlBool>;
   skillKeys: string[];
   matchesFilters: Expression<SqlBool>;
   after: [shared: number, createdAt: number, id: string] | undefined;
@@ -33,7 +33,7 @@ async function withSharedSkills({ query, dialect }: Store, search: Search): Prom
     .selectFrom('opportunity_skills')
     .select((eb) => ['createdAt', 'id', eb.fn.countAll<number>().as('shared')])
     .where(dialect.among('skillKey', search.skillKeys))
-    .where(dialect.among('niche', search.niches))
+    .where(search.inNiches)
     .where(search.matchesFilters)
     .groupBy(['createdAt', 'id']);
   return query
@@ -55,7 +55,7 @@ function withoutSharedSkills({ query, dialect }: Store, search: Search): Promise
     .select(['createdAt', 'id', sql.lit<number>(0).as('shared')])
     .where('listed', '=', sql.lit(1))
     .where(pastPosition(['createdAt', 'id'], 'desc', search.after?.[0] === 0 ? search.after.slice(1) : undefined))
-    .where(dialect.among('niche', search.niches))
+    .where(search.inNiches)
     .where(search.matchesFilters)
     .where(sharedSkillCount, '=', sql.lit(0))
     .orderBy('createdAt', 'desc')
@@ -87,7 +87,7 @@ export async function listForYou(ctx: Context, viewerId: string, request: ForYou
     if (start && start[0] < nicheMatch) continue;
     const search = {
       ...common,
-      niches: niches.filter((niche) => flag(niche === viewer.niche) === nicheMatch),
+      inNiches: sql<SqlBool>`niche ${sql.raw(nicheMatch ? '=' : '<>')} ${viewer.niche}`,
       after: start?.[0] === nicheMatch ? (start.slice(1) as Search['after']) : undefined,
     };
     for (const read of [withSharedSkills, withoutSharedSkills]) {
