@@ -15,6 +15,8 @@ const face = (name) => ((process.env.NATIVEWIND_OS ?? 'web') === 'web' ? [name, 
 module.exports = {
   content: { relative: true, files: ['./{app,components,contexts}/**/*.tsx'] },
   presets: [require('nativewind/preset')],
+  // Otherwise some fifty variables are set on every element, which slows each change of screen.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors: mapColors(light, ([name]) => [name, `rgb(var(--${name}) / <alpha-value>)`]),

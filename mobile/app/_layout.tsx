@@ -9,12 +9,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { watchConnectivity } from '@/services/connectivity';
 import { restoreSession, useSession } from '@/stores/session';
 import { fonts } from '@/theme/fonts';
+import { PaletteContext, useSystemPalette } from '@/theme/usePalette';
 
 void preventAutoHideAsync();
 watchConnectivity();
 
 export default function AppFrame(): ReactNode {
   const [hasFonts, fontError] = useFonts(fonts);
+  const palette = useSystemPalette();
   const isReady = useSession((state) => state.isRestored) && (hasFonts || fontError !== null);
 
   useEffect(() => void restoreSession(), []);
@@ -26,7 +28,9 @@ export default function AppFrame(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
         <View className="flex-1 bg-sunken">
-          <View className="w-full max-w-phone flex-1 self-center overflow-hidden bg-page">{isReady && <Slot />}</View>
+          <View className="w-full max-w-phone flex-1 self-center overflow-hidden bg-page">
+            <PaletteContext value={palette}>{isReady && <Slot />}</PaletteContext>
+          </View>
         </View>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -31,10 +31,28 @@
       }
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        pointer-events: none;
       }
-      [data-initials]::before {
-        content: attr(data-initials);
+      .letters {
+        position: relative;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        text-align: start;
+      }
+      .one-line,
+      .some-lines {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+      }
+      .one-line {
+        white-space: nowrap;
+      }
+      .some-lines {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+      }
+      [data-drawn]::before {
+        content: attr(data-drawn);
       }
     </style>
   </head>

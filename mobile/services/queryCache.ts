@@ -15,6 +15,7 @@ declare module '@tanstack/react-query' {
 }
 
 const DAY = 24 * 60 * 60 * 1000;
+const SAVED_AFTER = 150;
 // Android reads rows of about 2 MB at most, and a character takes up to 3 bytes.
 const MAX_STORED_CHARACTERS = 600_000;
 
@@ -53,7 +54,9 @@ function trim(query: StoredQuery): StoredQuery {
 }
 
 /** Keeps the most recently fetched queries that fit. */
-function serialize(client: PersistedClient): string {
+async function serialize(client: PersistedClient): Promise<string> {
+  // The change may be a tap's, whose result must be drawn first.
+  await new Promise((resolve) => setTimeout(resolve, SAVED_AFTER));
   let room = MAX_STORED_CHARACTERS;
   const queries = client.clientState.queries
     .map(trim)

@@ -98,6 +98,7 @@ export function ConnectionsPane({ search, onFindPeople }: { search: string; onFi
       show={({ member }) => relationshipOf(member).state === 'connected'}
       renderItem={(connection) => <ConnectionRow connection={connection} />}
       header={header}
+      rowsInView={5}
       empty={empty}
     />
   );

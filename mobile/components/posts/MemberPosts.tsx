@@ -11,5 +11,5 @@ export function MemberPosts({ memberId, header }: { memberId: string; header: Re
       {t('posts.noneByMember')}
     </Text>
   );
-  return <PostList query={useMemberPosts(memberId)} header={header} empty={empty} />;
+  return <PostList query={useMemberPosts(memberId)} header={header} empty={empty} rowsInView={1} />;
 }

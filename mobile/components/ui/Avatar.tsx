@@ -1,8 +1,8 @@
 import type { Person } from '@textile/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Initials } from './Initials';
 import { Picture } from './Picture';
+import { Text } from './Text';
 
 function initialsOf(name: string): string {
   const letters = name
@@ -28,8 +28,8 @@ export function Avatar({
       className="items-center justify-center overflow-hidden rounded-full bg-tint"
       style={{ width: size, height: size }}
     >
-      <Initials
-        letters={initialsOf(person?.name ?? '')}
+      <Text
+        drawn={initialsOf(person?.name ?? '')}
         variant="heading"
         tone="accent"
         allowFontScaling={false}

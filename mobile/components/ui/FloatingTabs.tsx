@@ -1,14 +1,20 @@
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, { cubicBezier, type CSSTransitionProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, labelWithCount } from './Badge';
 import { Icon, type IconName } from './Icon';
 
 export const FLOATING_TABS_HEIGHT = 76;
 
-export interface TabButton {
+const SPRING: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 300,
+  transitionTimingFunction: cubicBezier(0.34, 1.56, 0.64, 1),
+};
+
+interface TabButton {
   label: string;
   icon: IconName;
   activeIcon: IconName;
@@ -18,10 +24,6 @@ export interface TabButton {
 }
 
 function Tab({ label, icon, activeIcon, count, isActive, onPress }: TabButton): ReactNode {
-  const pill = useAnimatedStyle(() => ({
-    opacity: isActive ? 1 : 0,
-    transform: [{ scale: withSpring(isActive ? 1 : 0.5, { duration: 300, dampingRatio: 0.6 }) }],
-  }));
   return (
     <Pressable
       role="tab"
@@ -31,7 +33,13 @@ function Tab({ label, icon, activeIcon, count, isActive, onPress }: TabButton): 
       className="flex-1 items-center justify-center active:opacity-60"
     >
       <View className="h-10 w-[52px] items-center justify-center">
-        <Animated.View style={[StyleSheet.absoluteFill, pill]}>
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            SPRING,
+            { opacity: isActive ? 1 : 0, transform: [{ scale: isActive ? 1 : 0.5 }] },
+          ]}
+        >
           <View className="flex-1 rounded-full bg-brand/15" />
         </Animated.View>
         <Icon name={isActive ? activeIcon : icon} size={23} tone={isActive ? 'accent' : 'muted'} />
@@ -51,7 +59,7 @@ export function FloatingTabs({ tabs }: { tabs: readonly TabButton[] }): ReactNod
     >
       <View
         role="tablist"
-        className={`h-[60px] flex-row overflow-hidden rounded-[36px] border border-line px-1.5 ${isGlass ? 'bg-card/40' : 'bg-card/95'}`}
+        className={`h-[60px] flex-row overflow-hidden rounded-[36px] border border-line px-1.5 ${isGlass ? 'bg-card/40' : 'bg-card/[0.98]'}`}
       >
         {isGlass && <BlurView intensity={90} tint="systemThinMaterial" style={StyleSheet.absoluteFill} />}
         {tabs.map((tab) => (

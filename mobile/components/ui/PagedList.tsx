@@ -19,11 +19,22 @@ interface PagedListProps<Item> {
   renderItem(item: Item): ReactElement;
   empty: ReactElement;
   header?: ReactElement;
+  /** How many rows fill the screen. The rest follow once those are drawn. */
+  rowsInView?: number;
   /** Leaves out rows that a tap has just made untrue, before the server has answered. */
   show?(item: Item): boolean;
 }
 
 const Hairline = (): ReactNode => <View className="ml-20 mr-4 h-px bg-line" />;
+
+/** A component of its own, so that a change to one row leaves the others as they are. */
+function Row<Item>({
+  item,
+  shape,
+  renderItem,
+}: { item: Item } & Pick<PagedListProps<Item>, 'shape' | 'renderItem'>): ReactNode {
+  return shape === 'cards' ? <View className="px-4 pt-3">{renderItem(item)}</View> : renderItem(item);
+}
 
 /** A server list with all its states: loading, empty, failed, offline, refreshing and loading more. */
 export function PagedList<Item>({
@@ -33,6 +44,7 @@ export function PagedList<Item>({
   renderItem,
   empty,
   header,
+  rowsInView = shape === 'cards' ? 3 : 9,
   show,
 }: PagedListProps<Item>): ReactNode {
   const { data, error, refetch, fetchNextPage, hasNextPage, isFetching, isFetchNextPageError } = query;
@@ -56,9 +68,7 @@ export function PagedList<Item>({
       <FlatList
         data={show ? rows.filter(show) : rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) =>
-          shape === 'cards' ? <View className="px-4 pt-3">{renderItem(item)}</View> : renderItem(item)
-        }
+        renderItem={({ item }) => <Row item={item} shape={shape} renderItem={renderItem} />}
         ItemSeparatorComponent={shape === 'people' ? Hairline : undefined}
         ListHeaderComponent={header}
         ListEmptyComponent={isLoaded ? (hasNextPage ? null : empty) : waiting}
@@ -73,7 +83,7 @@ export function PagedList<Item>({
         onEndReached={hasNextPage && !isFetching && !isFetchNextPageError ? () => void fetchNextPage() : undefined}
         onEndReachedThreshold={1}
         refreshControl={<PullToRefresh refreshing={isPulled} onRefresh={refresh} />}
-        initialNumToRender={shape === 'cards' ? 4 : 9}
+        initialNumToRender={rowsInView}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type Tone, usePalette } from '@/theme/usePalette';
+import { Letters, type LettersProps } from './Letters';
 
 const VARIANTS = {
   title: 'font-heavy web:font-bold text-[30px] leading-[38px]',
@@ -16,7 +16,7 @@ const VARIANTS = {
   count: 'font-heavy web:font-bold text-[11px] leading-[15px]',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends LettersProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }
@@ -25,10 +25,10 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone = 'ink', className = '', style, ...props }: TextProps): ReactNode {
   const palette = usePalette();
   return (
-    <NativeText
+    <Letters
       maxFontSizeMultiplier={2}
       className={`${VARIANTS[variant]} ${className}`}
-      style={[{ color: palette[tone] }, style]}
+      style={{ color: palette[tone], ...style }}
       {...props}
     />
   );
