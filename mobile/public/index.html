@@ -34,6 +34,7 @@
       }
       .letters {
         position: relative;
+        line-height: normal;
         white-space: pre-wrap;
         overflow-wrap: break-word;
         text-align: start;

@@ -1,18 +1,12 @@
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { cubicBezier, type CSSTransitionProperties } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, labelWithCount } from './Badge';
 import { Icon, type IconName } from './Icon';
 
 export const FLOATING_TABS_HEIGHT = 76;
-
-const SPRING: CSSTransitionProperties = {
-  transitionProperty: 'transform',
-  transitionDuration: 300,
-  transitionTimingFunction: cubicBezier(0.34, 1.56, 0.64, 1),
-};
 
 interface TabButton {
   label: string;
@@ -24,6 +18,10 @@ interface TabButton {
 }
 
 function Tab({ label, icon, activeIcon, count, isActive, onPress }: TabButton): ReactNode {
+  const pill = useAnimatedStyle(() => ({
+    opacity: isActive ? 1 : 0,
+    transform: [{ scale: withSpring(isActive ? 1 : 0.5, { duration: 300, dampingRatio: 0.6 }) }],
+  }));
   return (
     <Pressable
       role="tab"
@@ -33,13 +31,7 @@ function Tab({ label, icon, activeIcon, count, isActive, onPress }: TabButton): 
       className="flex-1 items-center justify-center active:opacity-60"
     >
       <View className="h-10 w-[52px] items-center justify-center">
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            SPRING,
-            { opacity: isActive ? 1 : 0, transform: [{ scale: isActive ? 1 : 0.5 }] },
-          ]}
-        >
+        <Animated.View style={[StyleSheet.absoluteFill, pill]}>
           <View className="flex-1 rounded-full bg-brand/15" />
         </Animated.View>
         <Icon name={isActive ? activeIcon : icon} size={23} tone={isActive ? 'accent' : 'muted'} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { type StyleProp, Text, type TextProps, type TextStyle } from 'react-native';
 
 type Shared =
   | 'aria-hidden'
@@ -17,7 +17,7 @@ export interface LettersProps extends Pick<TextProps, Shared> {
   'aria-level'?: number;
   /** Letters that are only a picture, such as initials: no part of a label, and never copied. */
   drawn?: string;
-  style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'> & { color?: string };
+  style?: StyleProp<Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'> & { color?: string }>;
 }
 
 export function Letters({ drawn, children, ...props }: LettersProps): ReactNode {

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { LettersProps } from './Letters';
 
 /** A bare span, styled in `index.html`. Text is half of all that a screen mounts, and react-native-web's is slow. */
 export function Letters(props: LettersProps): ReactNode {
-  const { role, drawn, style, numberOfLines: lines, className = '' } = props;
+  const { role, drawn, numberOfLines: lines, className = '' } = props;
+  const style = StyleSheet.flatten(props.style);
   return (
     <span
       dir="auto"

@@ -28,7 +28,7 @@ export function Text({ variant = 'body', tone = 'ink', className = '', style, ..
     <Letters
       maxFontSizeMultiplier={2}
       className={`${VARIANTS[variant]} ${className}`}
-      style={{ color: palette[tone], ...style }}
+      style={[{ color: palette[tone] }, style]}
       {...props}
     />
   );
