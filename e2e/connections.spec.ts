@@ -241,3 +241,17 @@ test("a shared profile link survives the receiver's sign-up", async ({ server, o
   await sendInvitation(visitor, 'Ana');
   await expect(tab(page, 'Network, 1 new')).toBeVisible();
 });
+
+test('a double tap answers one invitation, and not the next that moves under the thumb', async ({
+  server,
+  openApp,
+}) => {
+  const ana = await server.member('Ana');
+  for (const name of ['Bo', 'Cy', 'Di']) await invite(await server.member(name), ana);
+  const page = await openApp(ana, '/network?show=invitations');
+
+  await button(page, 'Decline: Di').dblclick({ delay: 60 });
+  await expect(text(page, 'Invitation declined')).toBeVisible();
+  await button(page, 'Accept: Cy').click();
+  await expect.poll(() => ana.call(connectionsApi.counts)).toEqual({ connections: 1, incoming: 1, sent: 0 });
+});

@@ -1,4 +1,4 @@
-import { connectionsApi, type InvitationBox, invitationBoxSchema } from '@textile/contract';
+import { connectionsApi, type Invitation, type InvitationBox, invitationBoxSchema } from '@textile/contract';
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,7 +6,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { useNetworkCounts } from '@/hooks/connections/useNetworkCounts';
 import { useRelationshipOf } from '@/hooks/connections/useRelationshipOf';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useIsShifting } from '@/hooks/useIsShifting';
+import { itemsOf, usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import { InvitationCard } from './InvitationCard';
 import { ShareProfileButton } from './ShareProfileButton';
@@ -39,22 +40,27 @@ function BoxSwitch({ box, onChange }: { box: InvitationBox; onChange(box: Invita
   );
 }
 
-export function InvitationsPane({ onFindPeople }: { onFindPeople(): void }): ReactNode {
-  const [box, setBox] = useState<InvitationBox>('incoming');
+function InvitationList({ box, onFindPeople }: { box: InvitationBox; onFindPeople(): void }): ReactNode {
   const query = usePagedQuery(['network', 'invitations'], connectionsApi.invitations, { query: { box } }, { keep: 1 });
   const relationshipOf = useRelationshipOf();
+  function isOpen({ id, member }: Invitation): boolean {
+    const { state, connectionId } = relationshipOf(member);
+    return state === STATE_IN[box] && connectionId === id;
+  }
+  // An answer cannot be undone, and the next card's buttons move to where the last one's were.
+  const isShifting = useIsShifting(
+    itemsOf(query.data)
+      .filter(isOpen)
+      .map(({ id }) => id),
+  );
+
   return (
-    <>
-      <BoxSwitch box={box} onChange={setBox} />
+    <View className="flex-1">
       <PagedList
-        key={box}
         query={query}
         shape="cards"
         keyOf={({ id }) => id}
-        show={({ id, member }) => {
-          const { state, connectionId } = relationshipOf(member);
-          return state === STATE_IN[box] && connectionId === id;
-        }}
+        show={isOpen}
         renderItem={(invitation) => <InvitationCard invitation={invitation} />}
         empty={
           <EmptyState
@@ -67,6 +73,17 @@ export function InvitationsPane({ onFindPeople }: { onFindPeople(): void }): Rea
           </EmptyState>
         }
       />
+      {isShifting && <View collapsable={false} className="absolute inset-0" />}
+    </View>
+  );
+}
+
+export function InvitationsPane({ onFindPeople }: { onFindPeople(): void }): ReactNode {
+  const [box, setBox] = useState<InvitationBox>('incoming');
+  return (
+    <>
+      <BoxSwitch box={box} onChange={setBox} />
+      <InvitationList key={box} box={box} onFindPeople={onFindPeople} />
     </>
   );
 }
