@@ -59,3 +59,10 @@ test('a toggle stops its kind, others arrive live, and all can be marked read', 
   await expect(row).not.toHaveAccessibleName(/Unread/);
   await expect(button(page, 'Mark all as read')).toBeHidden();
 });
+
+test('a sentence that starts with an Arabic name still reads from the left', async ({ server, openApp }) => {
+  const mei = await server.member('Mei');
+  await invite(await server.member('ليلى حسن'), mei);
+  const page = await openApp(mei, '/notifications');
+  await expect(page.getByText('invited you to connect')).toHaveCSS('direction', 'ltr');
+});

@@ -10,9 +10,14 @@ type TextKey = KeysOf<typeof en>;
 
 const i18n = new I18n({ en });
 
+const RIGHT_TO_LEFT_START = /^[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
 // The library's own version expands placeholders and `$` patterns inside values, and values are members' text.
-i18n.interpolate = (_, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder));
+i18n.interpolate = (_, message, values) => {
+  const filled = message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder));
+  // A sentence takes its direction from its first letter, which must not be that of an Arabic or Hebrew name.
+  return RIGHT_TO_LEFT_START.test(filled) ? `\u200e${filled}` : filled;
+};
 
 export function t(key: TextKey, values?: Record<string, string | number | undefined>): string {
   return i18n.t(key, values);
