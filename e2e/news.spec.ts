@@ -121,3 +121,12 @@ test('offline, the last 50 items can be filtered and read in full, also after a 
   await page.goto('/news');
   await readTheOldest();
 });
+
+test('the news is there offline for a member who never opened it', async ({ server, openApp }) => {
+  await publish(await joinAsEditor(server), { headline: 'Looms get faster' });
+  const page = await openApp(await server.member('Mei'));
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Looms get faster');
+  await page.context().setOffline(true);
+  await tab(page, 'News').click();
+  await expect(text(page, 'Looms get faster')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccountDetails } from '@/hooks/auth/useAccountDetails';
 import { useRelationshipEvents } from '@/hooks/connections/useRelationshipEvents';
+import { useNewsForOffline } from '@/hooks/news/useNews';
 import { useNoticeEvents } from '@/hooks/notifications/useNoticeEvents';
 import { useDraftPublisher } from '@/hooks/posts/useDraftPublisher';
 import { takeLink } from '@/stores/pendingLink';
@@ -12,6 +13,7 @@ export function Background(): null {
   useRelationshipEvents();
   useNoticeEvents();
   useDraftPublisher();
+  useNewsForOffline();
   useEffect(() => void takeLink().then((path) => path && router.push(path as Href)), []);
   return null;
 }

@@ -20,6 +20,20 @@ function useSavedNews(isNeeded: boolean): NewsItem[] | undefined {
   }).data;
 }
 
+/** Puts the news on the device once in each run of the app, whether or not the member opens it. */
+export function useNewsForOffline(): void {
+  const storage = useSession((state) => state.storage);
+  useQuery({
+    queryKey: ['newsForOffline'],
+    async queryFn() {
+      const { items } = await call(newsApi.list, { query: { limit: SAVED_NEWS_COUNT } });
+      if (storage) await saveNews(storage, items);
+      return true;
+    },
+    enabled: ({ state }) => !state.data,
+  });
+}
+
 /** The list of all niches, whose first page is the offline copy. */
 function useLatestNews(): PagedQuery<NewsItem> {
   const client = useQueryClient();
