@@ -25,4 +25,9 @@ test('a pasted list becomes tags, its last part completes, and a refused one sta
   await type('Skills', tooLong);
   expect(screen.getByText('A skill has at most 50 characters')).toBeOnTheScreen();
   expect(screen.getByLabelText('Skills')).toHaveDisplayValue(tooLong);
+
+  await type('Skills', Array.from({ length: 30 }, (_, n) => `Weave ${n + 1}`).join(','));
+  expect(screen.getAllByLabelText(/^Remove /)).toHaveLength(30);
+  expect(screen.getByLabelText('Skills')).toHaveDisplayValue('Weave 28, Weave 29, Weave 30');
+  expect(screen.getByText('Up to 30 skills')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { completeSkill, type Niche, SKILL_SEPARATORS, skillList } from '@textile/contract';
+import { completeSkill, type Niche, parseSkills, SKILL_SEPARATORS, skillList } from '@textile/contract';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -31,10 +31,12 @@ export function SkillsField<Values extends FieldValues, Output>({
     field.onChange(nextTyped ? [...nextTags, nextTyped] : nextTags);
   }
 
+  /** Of too long a list, those that fit become tags and the rest stay in the field. */
   function add(text: string, stillTyped = ''): void {
-    const { data, error } = skillList(limit).safeParse([...tags, text]);
-    if (data) update(data, stillTyped);
-    else setRefusal(error.issues[0]?.message);
+    const all = parseSkills([...tags, text]);
+    const fitting = skillList(limit).safeParse(all.slice(0, limit)).data;
+    if (fitting) update(fitting, [...all.slice(limit), stillTyped].filter(Boolean).join(', '));
+    setRefusal(skillList(limit).safeParse(all).error?.issues[0]?.message);
   }
 
   function type(text: string): void {
