@@ -14,6 +14,8 @@ interface SessionState {
   storage?: AccountStorage;
   /** Why there is no session, if there was one. */
   ended?: 'expired' | 'signed_out';
+  /** The member asked to delete the account, and no answer came. */
+  mayBeDeleted?: boolean;
 }
 
 export const useSession = create<SessionState>(() => ({ isRestored: false }));
@@ -26,7 +28,7 @@ async function open(session: Session): Promise<void> {
 
 async function close(ended: SessionState['ended']): Promise<void> {
   useSession.getState().storage?.close();
-  useSession.setState({ session: undefined, storage: undefined, ended });
+  useSession.setState({ session: undefined, storage: undefined, mayBeDeleted: false, ended });
   for (const store of accountStores) store.close();
   closeSheet();
   await secretStorage.removeItem(SESSION_KEY);
@@ -54,9 +56,10 @@ export async function updateAccount(change: Partial<Account>): Promise<void> {
   await secretStorage.setItem(SESSION_KEY, JSON.stringify(session));
 }
 
-/** After a 401. What the account stored waits for that same account. */
+/** After a 401. What the account stored waits for that same account, unless this is the answer to its deletion. */
 export async function expireSession(): Promise<void> {
-  if (useSession.getState().session) await close('expired');
+  const { session, mayBeDeleted } = useSession.getState();
+  if (session) await (mayBeDeleted ? wipeSession() : close('expired'));
 }
 
 /** After sign-out or deletion. Nothing of the account stays on the device. */

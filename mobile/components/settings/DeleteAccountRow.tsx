@@ -5,8 +5,9 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { useAccount } from '@/contexts/AccountScope';
 import { t } from '@/i18n';
 import { call } from '@/services/api/client';
+import { failedWith } from '@/services/api/failure';
 import { confirm } from '@/stores/dialog';
-import { wipeSession } from '@/stores/session';
+import { useSession, wipeSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
 export function DeleteAccountRow(): ReactNode {
@@ -15,7 +16,14 @@ export function DeleteAccountRow(): ReactNode {
     // The server closes the socket. Hearing that first would look like an expiry, which wipes nothing.
     onMutate: () => transport.close(),
     mutationFn: () => call(accountsApi.deleteAccount, undefined, { timeout: 60_000 }),
-    onError: () => transport.open(),
+    onError(error) {
+      useSession.setState({ mayBeDeleted: failedWith(error, 'offline') });
+      const stopListening = transport.on('connect', () => {
+        useSession.setState({ mayBeDeleted: false });
+        stopListening();
+      });
+      transport.open();
+    },
     async onSuccess() {
       await wipeSession();
       showToast(t('settings.deleted'));
