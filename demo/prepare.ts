@@ -14,6 +14,7 @@ const APART = {
   SMTP_URL: '',
   EDITORS: addressOf('editor'),
   MODERATORS: addressOf('editor'),
+  CONTACT_EMAIL: addressOf('editor'),
 };
 
 async function fillFolder(folder: string): Promise<void> {

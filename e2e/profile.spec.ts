@@ -98,3 +98,29 @@ test('deleting the account asks first, and leaves nothing on the device', async 
   await expect.poll(() => stored(page)).not.toContain(mei.id);
   expect(await server.query.selectFrom('users').selectAll().execute()).toEqual([]);
 });
+
+test('a deletion whose answer is lost leaves nothing on the device either', async ({ server, openApp }) => {
+  const mei = await server.member('Mei Lin');
+  const page = await openApp(mei, '/settings');
+  await expect.poll(() => stored(page)).toContain(`account:${mei.id}`);
+  await page.route('**/api/account', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete').click();
+  await expect(page).toHaveURL('/sign-in');
+  await expect.poll(() => stored(page)).not.toContain(mei.id);
+});
+
+test('settings that did not load can be tried again', async ({ server, openApp }) => {
+  const page = await openApp(await server.member('Mei Lin'));
+  await page.route('**/api/notifications/settings', (route) => route.abort());
+  await page.goto('/settings');
+  await expect(button(page, 'Try again')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('switch', { name: 'Invitations' })).toBeChecked();
+});

@@ -1,5 +1,5 @@
 import { isBlank, lengthOf, MAX_MESSAGE_LENGTH, sendMessageSchema } from '@textile/contract';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, type TextInputProps, View } from 'react-native';
 import { Input } from '@/components/ui/Field';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -15,7 +15,6 @@ const COUNTED_FROM = MAX_MESSAGE_LENGTH - 200;
 export function InputBar({ conversationId }: { conversationId: string }): ReactNode {
   const chat = useChat();
   const text = useOutbox((state) => state.typed[conversationId] ?? '');
-  const [contentHeight, setContentHeight] = useState<number>();
   const length = lengthOf(text.trim());
 
   function send(): void {
@@ -27,11 +26,9 @@ export function InputBar({ conversationId }: { conversationId: string }): ReactN
     else showToast(error?.issues[0]?.message ?? t('common.offline'), 'problem');
   }
 
-  // A browser's text area does not grow by itself, and with a real keyboard Enter is expected to send.
+  // With a real keyboard Enter is expected to send.
   const inBrowser: TextInputProps = {
     numberOfLines: 1,
-    style: { height: text ? contentHeight : undefined },
-    onContentSizeChange: ({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height),
     onKeyPress(event) {
       const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
       if (key !== 'Enter' || shiftKey || isComposing || matchMedia('(pointer: coarse)').matches) return;
@@ -56,7 +53,7 @@ export function InputBar({ conversationId }: { conversationId: string }): ReactN
             value={text}
             onChangeText={(typed) => setTyped(conversationId, typed)}
             textAlignVertical="center"
-            className="max-h-32 min-h-11 px-4 py-[11px] web:leading-[22px]"
+            className="max-h-32 min-h-11 px-4 py-[11px] web:leading-[22px] web:[field-sizing:content]"
             {...(Platform.OS === 'web' && inBrowser)}
           />
         </View>

@@ -2,6 +2,7 @@ import type { Conversation } from '@textile/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { partingItems } from '@/components/connections/partingItems';
 import { reportItem } from '@/components/moderation/reportItem';
 import { Avatar } from '@/components/ui/Avatar';
 import { SlimHeader } from '@/components/ui/Header';
@@ -18,13 +19,7 @@ export function ThreadHeader({ conversation: { member, blocked } }: { conversati
   function showMenu(): void {
     openMenu(member.name, [
       { icon: 'person-outline', label: t('chat.viewProfile'), onPress: openProfile },
-      member.relationship.state === 'connected' && {
-        icon: 'person-remove-outline',
-        label: t('connections.remove'),
-        destructive: true,
-        onPress: () => actions.remove(member),
-      },
-      { icon: 'ban-outline', label: t('connections.block'), destructive: true, onPress: () => actions.block(member) },
+      ...partingItems(actions, member),
       reportItem({ targetType: 'profile', targetId: member.id }),
     ]);
   }

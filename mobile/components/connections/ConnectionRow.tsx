@@ -2,6 +2,7 @@ import type { KeptConnection } from '@textile/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Fact } from '@/components/ui/Fact';
 import { openMenu } from '@/components/ui/MenuRow';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -9,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useRelationshipActions } from '@/hooks/connections/useRelationshipActions';
 import { t } from '@/i18n';
 import { formatDate } from '@/utils/dates';
-import { Fact } from '@/components/ui/Fact';
+import { partingItems } from './partingItems';
 import { editPrivateNote } from './PrivateNoteForm';
 
 export function ConnectionRow({ connection }: { connection: KeptConnection }): ReactNode {
@@ -26,13 +27,7 @@ export function ConnectionRow({ connection }: { connection: KeptConnection }): R
         label: t(privateNote ? 'connections.editPrivateNote' : 'connections.addPrivateNote'),
         onPress: () => editPrivateNote(member, privateNote),
       },
-      {
-        icon: 'person-remove-outline',
-        label: t('connections.remove'),
-        destructive: true,
-        onPress: () => actions.remove(member),
-      },
-      { icon: 'ban-outline', label: t('connections.block'), destructive: true, onPress: () => actions.block(member) },
+      ...partingItems(actions, member),
     ]);
   }
 
@@ -44,7 +39,7 @@ export function ConnectionRow({ connection }: { connection: KeptConnection }): R
           <View className="-ml-2 -mr-2 flex-row">
             <RoundButton
               icon="chatbubble-outline"
-              label={t('connections.actionOn', { action: t('connections.message'), name })}
+              label={t('common.actionOn', { action: t('connections.message'), name })}
               onPress={openThread}
             />
             <RoundButton icon="ellipsis-horizontal" label={t('network.optionsFor', { name })} onPress={showOptions} />

@@ -13,7 +13,7 @@ export function EndInvitationButton({ member }: { member: Counterpart }): ReactN
       small
       kind="quiet"
       label={label}
-      spokenLabel={t('connections.actionOn', { action: label, name: member.name })}
+      spokenLabel={t('common.actionOn', { action: label, name: member.name })}
       onPress={() => actions.answer(member, action)}
     />
   );

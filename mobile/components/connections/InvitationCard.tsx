@@ -13,6 +13,7 @@ import { nicheAndCountry } from '@/utils/labels';
 import { CommonGround } from './CommonGround';
 import { EndInvitationButton } from './EndInvitationButton';
 import { InvitationNote } from './InvitationNote';
+import { partingItems } from './partingItems';
 import { RelationshipControl } from './RelationshipControl';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
@@ -23,7 +24,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
   function showOptions(): void {
     openMenu(member.name, [
       reportItem({ targetType: 'profile', targetId: member.id }),
-      { icon: 'ban-outline', label: t('connections.block'), destructive: true, onPress: () => actions.block(member) },
+      ...partingItems(actions, member),
     ]);
   }
 

@@ -13,7 +13,21 @@ import { showToast } from '@/stores/toast';
 import { formatDate } from '@/utils/dates';
 import { NoteForm } from './NoteForm';
 
-/** Where the member stands with another, and the one thing to do about it. `wide` is for profiles and cards. */
+/** The date that stands in for Connect, while there is a wait. */
+export function InviteAgain({ member, className }: { member: Counterpart; className?: string }): ReactNode {
+  const { canInviteAt } = useRelationshipOf()(member);
+  if (!useIsAhead(canInviteAt) || !canInviteAt) return null;
+  return (
+    <Text variant="label" tone="muted" className={className}>
+      {t('connections.inviteAgainOn', { name: member.name, date: formatDate(canInviteAt) })}
+    </Text>
+  );
+}
+
+/**
+ * Where the member stands with another, and the one thing to do about it. `wide` is for profiles and cards.
+ * A row has no room for the date of a wait, and puts `InviteAgain` under itself.
+ */
 export function RelationshipControl({ member, wide }: { member: Counterpart; wide?: boolean }): ReactNode {
   const actions = useRelationshipActions();
   const relationshipOf = useRelationshipOf();
@@ -39,17 +53,7 @@ export function RelationshipControl({ member, wide }: { member: Counterpart; wid
   }
 
   if (state === 'self') return null;
-  if (canInviteAt && mustWait) {
-    return (
-      <Text
-        variant={wide ? 'label' : 'time'}
-        tone="muted"
-        className={wide ? 'py-2 text-center' : 'max-w-28 text-right'}
-      >
-        {t('connections.inviteAgainOn', { name, date: formatDate(canInviteAt) })}
-      </Text>
-    );
-  }
+  if (mustWait) return wide && <InviteAgain member={member} className="py-2 text-center" />;
 
   const buttons: Record<typeof state, ButtonProps> = {
     none: {
@@ -79,7 +83,7 @@ export function RelationshipControl({ member, wide }: { member: Counterpart; wid
       {...button}
       small
       icon={wide ? button.icon : undefined}
-      spokenLabel={t('connections.actionOn', { action: button.label, name })}
+      spokenLabel={t('common.actionOn', { action: button.label, name })}
     />
   );
 }

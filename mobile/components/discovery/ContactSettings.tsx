@@ -2,12 +2,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { discoveryApi } from '@textile/contract';
 import type { ReactNode } from 'react';
 import { Section } from '@/components/ui/Card';
+import { FailedNotice } from '@/components/ui/FailedNotice';
 import { MenuRow, SwitchRow } from '@/components/ui/MenuRow';
-import { Notice } from '@/components/ui/Notice';
 import { CONTACT_MATCHES_KEY, useContactSettings } from '@/hooks/discovery/useContactMatching';
 import { t } from '@/i18n';
 import { call } from '@/services/api/client';
-import { describeFailure } from '@/services/api/failure';
 import { showToast } from '@/stores/toast';
 
 export function ContactSettings(): ReactNode {
@@ -32,7 +31,7 @@ export function ContactSettings(): ReactNode {
           onChange={(findable) => change({ findable })}
         />
       ) : (
-        error && <Notice kind="warning" message={describeFailure(error)} />
+        error && <FailedNotice error={error} onRetry={refetch} />
       )}
       <MenuRow
         icon="trash-outline"

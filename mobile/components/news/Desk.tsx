@@ -19,7 +19,7 @@ function DeskCard({ item }: { item: NewsItem }): ReactNode {
   const status = t(`news.status.${item.status}`);
   const named = (label: string): { label: string; spokenLabel: string } => ({
     label,
-    spokenLabel: t('news.actionOn', { action: label, headline: item.headline }),
+    spokenLabel: t('common.actionOn', { action: label, name: item.headline }),
   });
   return (
     <Card>

@@ -1,7 +1,7 @@
 import type { Applicant } from '@textile/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RelationshipControl } from '@/components/connections/RelationshipControl';
+import { InviteAgain, RelationshipControl } from '@/components/connections/RelationshipControl';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PersonRow } from '@/components/ui/PersonRow';
@@ -15,7 +15,7 @@ import { AttachedProfile } from './AttachedProfile';
 import { ApplicationTag } from './ListingSummary';
 
 function ButtonAbout({ name, ...button }: ButtonProps & { name: string }): ReactNode {
-  return <Button small spokenLabel={t('opportunities.actionOn', { action: button.label, name })} {...button} />;
+  return <Button small spokenLabel={t('common.actionOn', { action: button.label, name })} {...button} />;
 }
 
 export function ApplicantCard({ applicant }: { applicant: Applicant }): ReactNode {
@@ -53,6 +53,7 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }): ReactNod
           <RelationshipControl member={member} />
         </View>
       </View>
+      <InviteAgain member={member} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { Fact } from '@/components/ui/Fact';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/contexts/AccountScope';
 import { useSaveToggle } from '@/hooks/opportunities/useListingActions';
 import { t } from '@/i18n';
 import { formatDate, formatDateAndTime } from '@/utils/dates';
@@ -39,11 +40,13 @@ function deadlineText(deadline: string, withLocalTime: boolean): string {
 /** What, where and until when. `whole` is for the listing's own screen. */
 export function ListingSummary({ listing, whole = false }: { listing: Opportunity; whole?: boolean }): ReactNode {
   const { kind, remote, status, application, title, sameNiche, deadline } = listing;
+  const isOwn = useAccount().user.id === listing.posterId;
   const niche = nicheLabel(listing.niche);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-1.5 pr-9">
         <Tag highlighted label={t(`opportunities.kinds.${kind}`)} />
+        {isOwn && <Tag label={t('opportunities.yours')} />}
         {remote && <Tag label={t('opportunities.remote')} />}
         {status !== 'open' && <Tag label={t(`opportunities.statuses.${status}`)} />}
         {application && !whole && <ApplicationTag status={application.status} />}

@@ -1,6 +1,7 @@
 import type { Profile } from '@textile/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { partingItems } from '@/components/connections/partingItems';
 import { reportItem } from '@/components/moderation/reportItem';
 import { openMenu } from '@/components/ui/MenuRow';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -30,24 +31,13 @@ export function OwnProfileActions({ id }: { id: string }): ReactNode {
 }
 
 export function VisitorActions({ profile }: { profile: Profile }): ReactNode {
-  const { id, name, relationship } = profile;
+  const { id, name } = profile;
   const share = useShareLink();
-  const { remove, block } = useRelationshipActions();
+  const actions = useRelationshipActions();
   const offer = (): void =>
     openMenu(name, [
       { icon: 'share-social-outline', label: t('profile.share'), onPress: () => share(`/member/${id}`) },
-      relationship.state === 'connected' && {
-        icon: 'person-remove-outline',
-        label: t('connections.remove'),
-        destructive: true,
-        onPress: () => remove(profile),
-      },
-      {
-        icon: 'ban-outline',
-        label: t('connections.block'),
-        destructive: true,
-        onPress: async () => (await block(profile)) && goBack(),
-      },
+      ...partingItems(actions, profile, goBack),
       reportItem({ targetType: 'profile', targetId: id }),
     ]);
   return (

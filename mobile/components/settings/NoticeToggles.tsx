@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { NOTICE_ICONS } from '@/components/notifications/icons';
 import { Section } from '@/components/ui/Card';
+import { FailedNotice } from '@/components/ui/FailedNotice';
 import { SwitchRow } from '@/components/ui/MenuRow';
-import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useToggles } from '@/hooks/useToggles';
 import { t } from '@/i18n';
 import { call } from '@/services/api/client';
-import { describeFailure } from '@/services/api/failure';
 
 const TOGGLES = ['invitation', 'acceptance', 'message', 'comment', 'like', 'application', 'opportunity_match'] as const;
 
@@ -20,12 +19,12 @@ const changeOf = (kind: (typeof TOGGLES)[number], isOn: boolean): Partial<Notifi
 });
 
 export function NoticeToggles(): ReactNode {
-  const { data, error, change } = useToggles(
+  const { data, error, refetch, change } = useToggles(
     ['notification-settings'],
     () => call(notificationsApi.settings),
     (body: Partial<NotificationSettings>) => call(notificationsApi.changeSettings, { body }),
   );
-  const waiting = error ? <Notice kind="warning" message={describeFailure(error)} /> : <Skeleton shape="people" />;
+  const waiting = error ? <FailedNotice error={error} onRetry={refetch} /> : <Skeleton shape="people" />;
   return (
     <Section title={t('common.notifications')}>
       <View>

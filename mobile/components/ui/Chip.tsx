@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Badge, labelWithCount } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -36,7 +36,7 @@ export function Chip({
       className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 max-[383px]:px-2.5 max-[349px]:px-[7px] ${selected ? 'border-accent bg-brand/10' : 'border-line bg-card'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 max-[383px]:px-2.5 max-[349px]:px-[7px] ${selected ? 'border-accent bg-brand/10' : 'border-line bg-card'}`}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="action" tone={tone} className="shrink">
@@ -49,11 +49,16 @@ export function Chip({
   );
 }
 
-/** One line of chips under a header, which scrolls sideways. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+/** One line of chips under a header, which scrolls sideways. `showsEnd` is for when the last is chosen. */
+export function ChipRow({ showsEnd, children }: { showsEnd?: boolean; children: ReactNode }): ReactNode {
+  const row = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (showsEnd) row.current?.scrollToEnd();
+  }, [showsEnd]);
   return (
     <View>
       <ScrollView
+        ref={row}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -7,14 +7,15 @@ import { fieldBox, FieldFrame, type FormBinding } from './Field';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 
+const LAST_DAY = '2100-12-31';
+
 interface DateFieldProps {
   label: string;
   hint?: string;
   /** Adds a button that sets the value to null. */
   optional?: boolean;
-  /** The first and last days on offer, as YYYY-MM-DD. The form's schema still has to check them. */
+  /** The first day on offer, as YYYY-MM-DD. The form's schema still has to check it. */
   min?: string;
-  max?: string;
 }
 
 /** A form field for a calendar day, held as YYYY-MM-DD, or as null while there is none. */
@@ -25,7 +26,6 @@ export function DateField<Values extends FieldValues, Output>({
   hint,
   optional,
   min = '1900-01-01',
-  max = '2100-12-31',
 }: FormBinding<Values, Output> & DateFieldProps): ReactNode {
   const {
     field: { value, onChange },
@@ -43,7 +43,7 @@ export function DateField<Values extends FieldValues, Output>({
     <FieldFrame label={label} hint={hint} error={error?.message}>
       <View className={fieldBox(error?.message)}>
         <Icon name="calendar-outline" size={18} />
-        <DayInput key={clearings} label={label} value={value || null} min={min} max={max} onChange={onChange} />
+        <DayInput key={clearings} label={label} value={value || null} min={min} max={LAST_DAY} onChange={onChange} />
         {optional && value ? (
           <RoundButton icon="close-circle" label={t('opportunities.date.clear', { label })} onPress={clear} />
         ) : null}

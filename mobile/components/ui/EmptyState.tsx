@@ -18,9 +18,9 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-8">
-      <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-brand/10">
-        <View className="h-[68px] w-[68px] items-center justify-center rounded-full bg-brand/15">
+    <View className="grow items-center justify-center gap-2 px-8 py-8 max-[349px]:px-4 max-[349px]:py-2">
+      <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-brand/10 max-[349px]:mb-0 max-[349px]:h-12 max-[349px]:w-12">
+        <View className="h-[68px] w-[68px] items-center justify-center rounded-full bg-brand/15 max-[349px]:h-12 max-[349px]:w-12">
           <Icon name={icon} size={32} tone="accent" />
         </View>
       </View>

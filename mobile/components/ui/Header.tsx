@@ -65,12 +65,11 @@ export function SlimHeader({
   titleSlot,
   actions,
   children,
-  onBack = goBack,
-}: HeaderProps & { titleSlot?: ReactNode; onBack?(): void }): ReactNode {
+}: HeaderProps & { titleSlot?: ReactNode }): ReactNode {
   return (
     <Gradient radius={20}>
       <View className="flex-row items-center gap-2 px-3 py-2.5">
-        <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={onBack} />
+        <RoundButton kind="header" icon="arrow-back" label={t('common.back')} onPress={goBack} />
         {titleSlot ?? (
           <Text
             role="heading"

@@ -5,7 +5,7 @@ import { Input } from './Field';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 
-export interface SearchFieldProps {
+interface SearchFieldProps {
   label: string;
   value: string;
   onChange(value: string): void;

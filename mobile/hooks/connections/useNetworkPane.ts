@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useNetworkCounts } from './useNetworkCounts';
 
 export const PANES = ['connections', 'invitations', 'suggestions'] as const;
-export type Pane = (typeof PANES)[number];
+type Pane = (typeof PANES)[number];
 
 interface NetworkPane {
   /** The one that `?show=` names, or else the most useful one. Undefined until the counts say which that is. */

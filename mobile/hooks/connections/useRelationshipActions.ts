@@ -78,7 +78,11 @@ export function useRelationshipActions(): RelationshipActions {
         expected: { state: 'sent' },
         send: () => call(connectionsApi.invite, { body: { addresseeId: member.id, note } }),
       }),
-    answer: act,
+    async answer(member, action) {
+      const isDone = await act(member, action);
+      if (isDone) showToast(t(`connections.answered.${action}`));
+      return isDone;
+    },
     remove: async (member) => (await ask('remove', member)) && act(member, 'remove'),
     async block(member) {
       const send = (): Promise<void> => call(connectionsApi.block, { params: { memberId: member.id } });

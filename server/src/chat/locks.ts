@@ -2,7 +2,7 @@ import { holdingAccounts, lockingRows } from '../db/rowLocks';
 import type { Transaction } from '../db/store';
 import type { ChatTables } from './tables';
 
-export type LockedConversation = Pick<ChatTables['conversations'], 'id' | 'lowId' | 'highId' | 'readOnly' | 'lastSeq'>;
+type LockedConversation = Pick<ChatTables['conversations'], 'id' | 'lowId' | 'highId' | 'readOnly' | 'lastSeq'>;
 
 /**
  * Whatever changes a conversation holds its row first: sending, reading, closing, reopening and deleting.

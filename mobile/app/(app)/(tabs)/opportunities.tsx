@@ -19,7 +19,7 @@ export default function Opportunities(): ReactNode {
       title={t('common.tabs.opportunities')}
       action={<RoundButton kind="header" icon="add" label={t('opportunities.post')} onPress={openPostForm} />}
     >
-      <ChipRow>
+      <ChipRow showsEnd={list === listNames.at(-1)}>
         <ChoiceChips options={listOptions} value={list} onChange={setList} />
       </ChipRow>
       {list === 'forYou' && (

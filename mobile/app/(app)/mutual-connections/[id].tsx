@@ -1,15 +1,13 @@
 import { connectionsApi } from '@textile/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RelationshipControl } from '@/components/connections/RelationshipControl';
+import { MemberRow } from '@/components/discovery/MemberRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SlimHeader } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
-import { PersonRow } from '@/components/ui/PersonRow';
 import { Screen } from '@/components/ui/Screen';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
-import { nicheAndCountry } from '@/utils/labels';
 import { goBack } from '@/utils/navigation';
 
 export default function MutualConnections(): ReactNode {
@@ -22,13 +20,7 @@ export default function MutualConnections(): ReactNode {
         query={query}
         shape="people"
         keyOf={(member) => member.id}
-        renderItem={(member) => (
-          <PersonRow
-            person={member}
-            detail={nicheAndCountry(member)}
-            trailing={<RelationshipControl member={member} />}
-          />
-        )}
+        renderItem={(member) => <MemberRow member={member} />}
         empty={
           <EmptyState
             icon="people-outline"

@@ -59,7 +59,7 @@ function ExperienceForm({ entry }: { entry?: Experience }): ReactNode {
       ? call(profilesApi.editExperience, { params: { id: entry.id }, body })
       : call(profilesApi.addExperience, { body: { ...body, localId } });
   // The reset keeps the form from asking about unsaved changes to an entry that is going.
-  const footer = entry && <DeleteEntry entry={entry} onDeleting={() => form.reset()} />;
+  const footer = entry && <DeleteEntry entry={entry} onDeleting={() => form.reset(form.getValues())} />;
   return (
     <EditForm form={form} save={save} footer={footer}>
       <FormField control={control} name="title" label={t('profile.jobTitle')} icon="briefcase-outline" />

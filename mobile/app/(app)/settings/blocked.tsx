@@ -31,7 +31,7 @@ export default function BlockedMembers(): ReactNode {
                 small
                 kind="quiet"
                 label={label}
-                spokenLabel={t('connections.actionOn', { action: label, name: person.name })}
+                spokenLabel={t('common.actionOn', { action: label, name: person.name })}
                 onPress={() => unblock(person)}
               />
             }

@@ -1,7 +1,7 @@
 import { type Kysely, sql } from 'kysely';
 import type { Dialect } from '../store';
 
-export interface SchemaTools {
+interface SchemaTools {
   db: Kysely<unknown>;
   dialect: Dialect;
   /** Runs statements that both databases accept. The type `TEXT`, in capitals, becomes text in byte order. */
