@@ -86,6 +86,8 @@ test('niche, country and any typed skill narrow a search', async ({ server, open
   await choice(page, 'Design').click();
   await expect(people(page)).toHaveText([/Ana/, /Anil/, /Anjali/]);
   await button(page, 'Country').click();
+  await field(page, 'Search').fill('atlantis');
+  await expect(text(page, 'Nothing matches that')).toBeVisible();
   await field(page, 'Search').fill('india');
   await choice(page, 'India').click();
   await expect(people(page)).toHaveText([/Anil/, /Anjali/]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chatApi, connectionsApi } from '@textile/contract';
+import { chatApi, connectionsApi, notificationsApi } from '@textile/contract';
 import { expect, test } from 'vitest';
 import { connect, refusal, SECOND, testServer } from '../support';
 import { chatting, conversationOf, device, historyOf, upTo } from './support';
@@ -144,4 +144,24 @@ test('deleting an account mid-chat takes the conversation whole and corrects the
   expect(ivans.heard('conversation:gone')).toEqual([{ conversationId: id }]);
   expect(await ivan.all(chatApi.conversations)).toMatchObject([{ member: { id: ayse.id } }]);
   expect(await server.query.selectFrom('messages').select('body').execute()).toEqual([{ body: 'Merhaba' }]);
+});
+
+test('members who read at the same instant each clear their own count and notification alone', async () => {
+  const { server, mei, ivan, meis, ivans } = await chatting();
+  const asha = await server.member('Asha');
+  const other = (await connect(asha, ivan)).conversationId!;
+  const [ashas, ivansOther] = [await device(asha, other), await device(ivan, other)];
+  for (const writer of [meis, ivans, ashas, ashas]) await writer.say('Hello');
+
+  const stranger = await device(mei, other);
+  const answers = await Promise.all([meis.read(2), ivansOther.read(1), ivansOther.read(99), stranger.read(2)]);
+  expect(answers).toEqual([{ ok: true }, { ok: true }, { ok: true }, { ok: false, code: 'not_found' }]);
+  for (const [member, unread] of [
+    [mei, []],
+    [ivan, [{ actor: { id: mei.id } }]],
+  ] as const) {
+    expect(await member.call(chatApi.unread)).toEqual({ total: unread.length });
+    const notices = await member.all(notificationsApi.list);
+    expect(notices.filter(({ kind, read }) => kind === 'message' && !read)).toMatchObject(unread);
+  }
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { chatApi, notificationsApi } from '@textile/contract';
 import { expect, test } from 'vitest';
 import { connect, invite, refusal } from '../support';
 import { act, block, connectionNames, strangers, tryInvite } from './support';
@@ -74,4 +76,41 @@ test.each(['invite', 'accept'])('a block racing an %s leaves nothing between the
     expect(await server.query.selectFrom('connection_edges').selectAll().execute()).toEqual([]);
     expect(await server.query.selectFrom('notifications').selectAll().execute()).toEqual([]);
   }
+});
+
+test('among calls of many members at once, each gets its own answer and a refusal harms no other', async () => {
+  const { server, ana, bo } = await strangers();
+  const weavers = [];
+  for (let n = 0; n < ROUNDS; n++) weavers.push(await server.member(`Weaver ${n}`));
+  const [blocked, ...welcome] = weavers;
+  await block(ana, blocked);
+
+  const [own, nobody, refused, ...sent] = await Promise.all([
+    tryInvite(ana, ana),
+    tryInvite(bo, { id: randomUUID() }),
+    ...weavers.map((weaver) => tryInvite(weaver, ana, `From ${weaver.name}`)),
+  ]);
+  expect([own, nobody, refused].map(({ status }) => status)).toEqual([400, 404, 404]);
+  expect(sent).toMatchObject(welcome.map(({ name }) => ({ status: 201, body: { note: `From ${name}` } })));
+
+  const [outsider, wrongSide, ...accepted] = await Promise.all([
+    act(bo, 'accept', sent[0].body),
+    act(welcome[1], 'accept', sent[1].body),
+    ...sent.map(({ body }) => act(ana, 'accept', body)),
+  ]);
+  expect([outsider.status, wrongSide.status]).toEqual([404, 403]);
+  for (const [n, weaver] of welcome.entries()) {
+    expect(accepted[n].body).toMatchObject({ status: 'accepted', member: { id: weaver.id } });
+    expect(await weaver.all(chatApi.conversations)).toMatchObject([
+      { id: accepted[n].body.conversationId, member: { id: ana.id }, note: { body: `From ${weaver.name}` } },
+    ]);
+    expect(await weaver.all(notificationsApi.list)).toMatchObject([{ kind: 'acceptance', actor: { name: 'Ana' } }]);
+  }
+  expect(await ana.call(notificationsApi.unreadCount)).toEqual({ count: 0 });
+
+  await Promise.all(welcome.slice(1).map((weaver, n) => act(weaver, 'remove', sent[n + 1].body)));
+  expect(await connectionNames(ana)).toEqual([welcome[0].name]);
+  expect(await ana.all(chatApi.conversations, { query: { only: 'writable' } })).toMatchObject([
+    { member: { id: welcome[0].id } },
+  ]);
 });

@@ -95,3 +95,11 @@ test('bad input is refused, naming its field', async () => {
   for (const [field, value] of Object.entries(bad))
     expect(await mei.send('GET', `/members?${field}=${value}`)).toMatchObject(refusal(400, 'invalid', { field }));
 });
+
+test('the longest name that folding can make still gives a cursor that works', async () => {
+  const server = await testServer();
+  const names = ['ﷺ'.repeat(80), 'ﷺ'.repeat(79)];
+  const viewer = await server.member(names[0]);
+  await server.member(names[1]);
+  expect(await found(viewer, { limit: 1 })).toEqual(names.toReversed());
+});

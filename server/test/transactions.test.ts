@@ -1,0 +1,40 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { together } from '../src/db/together';
+import { testServer } from './support';
+
+const store = (tx, name: string) => tx.query.insertInto('server_secrets').values({ name, value: 'test' }).execute();
+const stored = ({ query }) => query.selectFrom('server_secrets').select('name').where('value', '=', 'test').execute();
+
+test('reads sent together with a lock see what its last holder wrote', async () => {
+  const { db } = (await testServer()).running.ctx;
+  let isLocked = false;
+  const holding = db.transact(async (tx) => {
+    await tx.lock('loom');
+    isLocked = true;
+    await sleep(200);
+    await store(tx, 'warp');
+  });
+  await expect.poll(() => isLocked, { interval: 5 }).toBe(true);
+
+  const [, built, raw] = await db.transact((tx) =>
+    together(tx.lock('loom'), stored(tx), sql`select name from server_secrets where value = 'test'`.execute(tx.query)),
+  );
+  expect([built, raw.rows]).toEqual([[{ name: 'warp' }], [{ name: 'warp' }]]);
+  await holding;
+});
+
+test('a failed step undoes those beside it, also one that was still at work, and no other transaction', async () => {
+  const { db } = (await testServer()).running.ctx;
+  const failing = db.transact((tx) =>
+    together(
+      Promise.reject(new Error('Broken end')),
+      store(tx, 'warp').then(() => store(tx, 'weft')),
+    ),
+  );
+  const other = db.transact((tx) => store(tx, 'pile'));
+  await expect(failing).rejects.toThrow('Broken end');
+  await other;
+  expect(await stored(db)).toEqual([{ name: 'pile' }]);
+});
