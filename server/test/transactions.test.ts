@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { openSqlite } from '../src/db/sqlite';
 import { together } from '../src/db/together';
 import { testServer } from './support';
 
@@ -37,4 +38,21 @@ test('a failed step undoes those beside it, also one that was still at work, and
   await expect(failing).rejects.toThrow('Broken end');
   await other;
   expect(await stored(db)).toEqual([{ name: 'pile' }]);
+});
+
+test('the failure that is reported is the cause, however deep its step lies', async () => {
+  const { db } = (await testServer()).running.ctx;
+  const failing = db.transact((tx) =>
+    together(together(together(store(tx, 'warp'), store(tx, 'warp'))), store(tx, 'weft')),
+  );
+  await expect(failing).rejects.toThrow(/unique/i);
+  expect(await stored(db)).toEqual([]);
+});
+
+test('a step behind one that fills the SQLite disk is not stored by itself', async () => {
+  const { db } = (await testServer({ engine: openSqlite(':memory:') })).running.ctx;
+  await sql`pragma max_page_count = 1`.execute(db.query);
+  const failing = db.transact((tx) => together(store(tx, '布'.repeat(50_000)), store(tx, 'weft')));
+  await expect(failing).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+  expect(await stored(db)).toEqual([]);
 });

@@ -1,9 +1,11 @@
 /**
  * Runs steps of a transaction without waiting in between, so that PostgreSQL gets their statements in one packet.
- * Each step's first statement runs in the order given. A failure waits for the rest, which must not outlive the rollback.
+ * Each step's first statement runs in the order given.
  */
-export function together<Steps extends Promise<unknown>[]>(
+export async function together<Steps extends Promise<unknown>[]>(
   ...steps: Steps
 ): Promise<{ [Index in keyof Steps]: Awaited<Steps[Index]> }> {
-  return Promise.all(steps).finally(() => Promise.allSettled(steps));
+  // No step may outlive the rollback. The failure to report is the first in order, which the later ones only echo.
+  await Promise.allSettled(steps);
+  return Promise.all(steps);
 }
