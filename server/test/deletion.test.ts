@@ -202,3 +202,16 @@ describe('the account itself', () => {
     }
   });
 });
+
+test('members who are all connected to each other can leave in the same instant', async () => {
+  const server = await testServer();
+  const members = [];
+  for (let n = 0; n < 8; n++) {
+    const member = await server.member(`Weaver ${n}`);
+    for (const other of members) await connect(member, other);
+    members.push(member);
+  }
+  const answers = await Promise.all(members.map((member) => member.attempt(accountsApi.deleteAccount)));
+  expect(answers.map(({ status }) => status)).toEqual(members.map(() => 204));
+  expect(await server.query.selectFrom('conversations').select('id').execute()).toEqual([]);
+});

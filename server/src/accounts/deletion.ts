@@ -7,7 +7,8 @@ import { type Caller, endSessions, sessionExists } from './sessions';
 /** Features first do what foreign keys cannot. Then every row of the member cascades from the user's own. */
 export function deleteAccount(ctx: Context, { userId, email, sessionId }: Caller): Promise<void> {
   return ctx.db.transact(async (tx) => {
-    await tx.lock(addressLock(email), memberLock(userId));
+    // One at a time: two members who share conversations, likes or notifications would each wait for the other's rows.
+    await tx.lock('account-deletion', addressLock(email), memberLock(userId));
     // A recovery of the account may have ended this session while we waited for the locks.
     if (!(await sessionExists(tx, sessionId))) throw new Refusal('unauthenticated');
 

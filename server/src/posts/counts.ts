@@ -32,8 +32,6 @@ async function subtract(tx: Transaction, counter: Counter, gone: readonly { post
 
 /** Takes a member's likes and comments out of others' counts. */
 export async function removeReactionsOf(tx: Transaction, userId: string): Promise<void> {
-  // Two members who reacted to each other's posts would deadlock if both left in the same instant.
-  await tx.lock('post-counts');
   const likes = await tx.query.deleteFrom('likes').where('userId', '=', userId).returning('postId').execute();
   await subtract(tx, 'likeCount', likes);
   const comments = await tx.query
