@@ -36,12 +36,15 @@ export async function matchContacts(ctx: Context, userId: string, given: readonl
   const hashes = [...new Set(given)].sort();
   if (hashes.length === 0) return { items: [], nextCursor: null };
 
-  await ctx.db.transact(async (tx) => {
+  const stored = ctx.db.transact(async (tx) => {
     await tx.lock(memberLock(userId));
     await spendTries(ctx, tx, userId, hashes.length);
     await storeHashes(tx, userId, hashes);
   });
-  return pageOfMatches(ctx, userId, ctx.db.dialect.among('contactEmailHash', hashes), { limit: hashes.length });
+  const found = pageOfMatches(ctx, userId, ctx.db.dialect.among('contactEmailHash', hashes), { limit: hashes.length });
+  // The two run side by side, and a refusal of the first still withholds the second.
+  const [, matches] = await Promise.all([stored, found]);
+  return matches;
 }
 
 export function listContactMatches(ctx: Context, userId: string, page: PageQuery): Promise<Page<Member>> {
