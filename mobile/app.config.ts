@@ -37,6 +37,7 @@ const config: ExpoConfig = {
       'ACCESS_NOTIFICATION_POLICY',
       'BROADCAST_CLOSE_SYSTEM_DIALOGS',
       'FOREGROUND_SERVICE',
+      'RECEIVE_BOOT_COMPLETED',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),
