@@ -56,3 +56,32 @@ test('a step behind one that fills the SQLite disk is not stored by itself', asy
   await expect(failing).rejects.toMatchObject({ code: 'SQLITE_FULL' });
   expect(await stored(db)).toEqual([]);
 });
+
+test('reads of one statement made at one moment each get their own answer or failure', async () => {
+  const { db } = (await testServer()).running.ctx;
+  const sizeOf = (number: string) =>
+    sql<{ size: number }>`select abs(cast(${number} as bigint)) as size`.execute(db.query).then(
+      ({ rows }) => rows[0]?.size,
+      () => 'failed',
+    );
+  const numbers = Array.from({ length: 50 }, (_, index) => index);
+  const overflows = (number: number) => number % 8 === 0;
+  // More rounds than the pool has connections, so that one not given back would show.
+  for (let round = 0; round < 20; round++) {
+    const sizes = numbers.map((number) => sizeOf(overflows(number) ? '-9223372036854775808' : `-${number}`));
+    expect(await Promise.all(sizes)).toEqual(numbers.map((number) => (overflows(number) ? 'failed' : number)));
+  }
+});
+
+test('a read made beside the same read in a transaction sees nothing that is uncommitted', async () => {
+  const { db } = (await testServer()).running.ctx;
+  let inside, outside;
+  const undone = db.query.transaction().execute(async (query) => {
+    await store({ query }, 'warp');
+    outside = stored(db);
+    inside = await stored({ query });
+    throw new Error('Broken end');
+  });
+  await expect(undone).rejects.toThrow('Broken end');
+  expect([inside, await outside]).toEqual([[{ name: 'warp' }], []]);
+});

@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../adapters/clock';
 import { isOutage } from './errors';
+import { sharingReads } from './sharedConnections';
 import type { Dialect, Engine } from './store';
 import type { Tables } from './tables';
 import { together } from './together';
@@ -63,7 +64,8 @@ export function openPostgres(url: string, log: Logger): Engine {
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
     pipeline: true,
-    options: '-c jit=off',
+    // By default PostgreSQL plans for a spinning disk, and scans a table to find twenty rows.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // An unheard error event would end the process. The query in flight fails by itself.
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
@@ -108,7 +110,7 @@ export function openPostgres(url: string, log: Logger): Engine {
   }
 
   return {
-    query: kyselyOn({ connect, end: () => pool.end() }),
+    query: kyselyOn({ connect: sharingReads(connect), end: () => pool.end() }),
     dialect,
     atomically: async (work) => inTransaction(await connect(), work),
     lock: async (tx, lockNames) => void (await tx.executeQuery(CompiledQuery.raw(LOCK, [lockNames]))),
