@@ -1,6 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isOutage } from './errors';
 
 const LARGEST_BATCH = 200;
+const LONGEST_GATHERING_MS = 10;
 
 interface Waiting<Item, Outcome> {
   item: Item;
@@ -46,17 +48,28 @@ export function inBatches<Item, Outcome>(
     }
   }
 
+  /** A commit costs far more than an item, so a burst is let in whole: until a turn of the event loop brings nothing. */
+  async function gather(): Promise<void> {
+    const deadline = performance.now() + LONGEST_GATHERING_MS;
+    let seen: number;
+    do {
+      seen = queue.length;
+      await nextTurn();
+    } while (queue.length > seen && performance.now() < deadline);
+  }
+
   async function drain(): Promise<void> {
-    while (queue.length > 0) await run(takeBatch());
+    isRunning = true;
+    while (queue.length > 0) {
+      await gather();
+      await run(takeBatch());
+    }
     isRunning = false;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (isRunning) return;
-      isRunning = true;
-      // The rest of this turn of the event loop may bring more.
-      setImmediate(() => void drain());
+      if (!isRunning) void drain();
     });
 }

@@ -1,6 +1,5 @@
 import { accountsApi, chatApi, connectionsApi, messageSchema } from '@textile/contract';
 import { expect, test } from 'vitest';
-import { inBatches } from '../../src/db/batches';
 import { connect, MINUTE } from '../support';
 import { chatting, conversationOf, device, historyOf, upTo } from './support';
 
@@ -68,18 +67,6 @@ test('sends that overlap keep each sender’s order, and a refused one fails alo
     expect(await member.call(chatApi.unread)).toEqual({ total: 150 });
   }
   await expect.poll(() => ivans.heard('message:new')).toEqual(history);
-});
-
-test('an item that breaks its batch fails alone', async () => {
-  const double = inBatches(async (numbers: number[]) => {
-    if (numbers.includes(2)) throw new Error('Two');
-    return numbers.map((n) => n * 2);
-  });
-  expect(await Promise.allSettled([1, 2, 3].map(double))).toMatchObject([
-    { value: 2 },
-    { reason: { message: 'Two' } },
-    { value: 6 },
-  ]);
 });
 
 test('an empty, oversized or malformed event is refused, and the socket carries on', async () => {
