@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { inBatches } from '../src/db/batches';
+import { inBatches, inLanes } from '../src/db/batches';
+import { newId } from '../src/db/ids';
 
 /** Offers one item in each turn of the event loop, on a clock that moves only by `turnMs`. */
 async function batchesOf(items: number[], turnMs: number) {
@@ -45,4 +46,12 @@ test('an item that breaks its batch fails alone', async () => {
     { reason: { message: 'Two' } },
     { value: 6 },
   ]);
+});
+
+test('ids fill every lane, and each keeps its own', () => {
+  const laneOf = inLanes(2, () => Symbol());
+  const ids = Array.from({ length: 100 }, newId);
+  const lanes = ids.map(laneOf);
+  expect(new Set(lanes).size).toBe(2);
+  expect(ids.map(laneOf)).toEqual(lanes);
 });

@@ -1,7 +1,7 @@
 import { chatApi, type Message, readThreadSchema, sendMessageSchema } from '@textile/contract';
 import type { Limit } from '../adapters/limits';
 import type { Feature } from '../feature';
-import { inBatches } from '../db/batches';
+import { inBatches, inLanes } from '../db/batches';
 import { listConversations, loadConversation } from './conversations';
 import { leaveConversations } from './deletion';
 import { listMessages } from './history';
@@ -22,7 +22,9 @@ export const chat: Feature = {
 
   socketEvents(sockets, ctx) {
     const announceUnread = unreadAnnouncer(ctx);
-    const store = inBatches<Send, Message>((sends) => storeSends(ctx, sends, announceUnread));
+    const storeFor = inLanes(ctx.db.dialect.writeLanes, () =>
+      inBatches<Send, Message>((sends) => storeSends(ctx, sends, announceUnread)),
+    );
     const read = inBatches(
       (reads: Read[]) => readThreads(ctx, reads, announceUnread),
       ({ userId, conversationId }) => [userId + conversationId],
@@ -30,7 +32,7 @@ export const chat: Feature = {
 
     sockets.on('message:send', sendMessageSchema, async (send, { userId, sessionId }) => {
       await ctx.limits.spend(SENDS, userId);
-      return { message: await store({ senderId: userId, sessionId, ...send }) };
+      return { message: await storeFor(send.conversationId)({ senderId: userId, sessionId, ...send }) };
     });
     sockets.on('thread:read', readThreadSchema, async (position, { userId }) => {
       await ctx.limits.spend(READS, userId);

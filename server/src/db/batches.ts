@@ -73,3 +73,9 @@ export function inBatches<Item, Outcome>(
       if (!isRunning) void drain();
     });
 }
+
+/** Spreads ids over `count` queues by their random last character. One id keeps one queue, and so its order. */
+export function inLanes<Queue>(count: number, open: () => Queue): (id: string) => Queue {
+  const lanes: Queue[] = [];
+  return (id) => (lanes[id.charCodeAt(id.length - 1) % count] ??= open());
+}

@@ -10,6 +10,8 @@ import { together } from './together';
 
 const dialect: Dialect = {
   name: 'postgres',
+  // The server answers one batch while the database works on the other.
+  writeLanes: 2,
   textType: sql`text collate "C"`,
   among: (column, values) => sql`${sql.ref(column)} = any(${values}::text[])`,
   amongRows(columns, rows) {

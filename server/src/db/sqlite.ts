@@ -19,6 +19,7 @@ function fromJson<Row>(columns: readonly string[], rows: readonly Row[]): RawBui
 
 const dialect: Dialect = {
   name: 'sqlite',
+  writeLanes: 1,
   textType: sql`text`,
   among: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
   amongRows: (columns, rows) => sql`(${sql.join(columns.map(sql.ref))}) in ${fromJson(columns, rows)}`,

@@ -10,6 +10,8 @@ export type ColumnKind = 'text' | 'integer';
 /** The few things that SQLite and PostgreSQL spell differently. */
 export interface Dialect {
   name: 'sqlite' | 'postgres';
+  /** How many batches of one kind of write are worth running at once. */
+  writeLanes: number;
   /** Text that sorts in byte order. */
   textType: RawBuilder<unknown>;
   /** `column in (values)`, as one statement whatever the number of values, none included. */
