@@ -62,7 +62,11 @@ export function AccountScope({ session, storage, children }: AccountScopeProps):
   }));
 
   // Events are not kept for an absent client, so whatever is on screen is fetched again on each connection.
-  useEffect(() => transport.on('connect', () => void client.invalidateQueries()), [client, transport]);
+  // A first fetch still in flight may predate the connection, and would be joined unless cancelled.
+  useEffect(
+    () => transport.on('connect', () => void client.cancelQueries().then(() => client.invalidateQueries())),
+    [client, transport],
+  );
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistence}>

@@ -3,12 +3,13 @@ import { act, openApp, press, screen, server, waitFor } from './support';
 import { choosePhotos } from './support/fakes/imagePicker';
 import notifee, { pressInTray, tray } from './support/fakes/notifee';
 
+const timesCalled = async (start) => (await server.calls()).filter(({ call }) => call.startsWith(start)).length;
+
 /** The app fetches its account again once its socket has connected. */
 async function openConnected(member, path?) {
-  const fetches = async () => (await server.calls()).filter(({ call }) => call.startsWith('GET /api/account')).length;
-  const before = await fetches();
+  const before = await timesCalled('GET /api/account');
   await openApp(member, path);
-  await waitFor(async () => expect(await fetches()).toBeGreaterThanOrEqual(before + 3));
+  await waitFor(async () => expect(await timesCalled('GET /api/account')).toBeGreaterThanOrEqual(before + 3));
 }
 
 test('an invitation shows in the tray as plain text, and a tap opens its subject', async () => {
@@ -22,6 +23,14 @@ test('an invitation shows in the tray as plain text, and a tap opens its subject
   act(() => pressInTray([...tray.keys()][0]));
   expect(await screen.findByLabelText('Accept: Иван <b>')).toBeOnTheScreen();
   await waitFor(async () => expect(await server.send(mei, 'GET', '/notifications/unread')).toEqual({ count: 0 }));
+});
+
+test('a count asked for before the socket connected is asked for again, though its answer is still on the way', async () => {
+  const call = 'GET /api/notifications/unread';
+  const before = await timesCalled(call);
+  await server.inject({ call, delay: 3000, times: 1 });
+  await openApp(await server.member('Mei'));
+  await waitFor(async () => expect(await timesCalled(call)).toBeGreaterThanOrEqual(before + 2));
 });
 
 test('a tap that starts the app opens the list', async () => {
