@@ -15,6 +15,8 @@ export function isOutage(error: unknown): boolean {
   return OUTAGE_CODE.test(code ?? '') || OUTAGE_MESSAGE.test(message ?? '');
 }
 
-export function isDeadlock(error: unknown): boolean {
-  return (error as { code?: string }).code === '40P01';
+/** True when PostgreSQL undid a transaction for another's sake: to end a deadlock, or because the other took its key. */
+export function isLostRace(error: unknown): boolean {
+  const { code } = error as { code?: string };
+  return code === '40P01' || code === '23505';
 }

@@ -2,12 +2,12 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
-import { isDeadlock } from './errors';
+import { isLostRace } from './errors';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Database, Engine, Transaction } from './store';
 
-const DEADLOCK_TRIES = 3;
+const RACE_TRIES = 3;
 
 type Effect = Parameters<Transaction['afterCommit']>[0];
 
@@ -22,7 +22,7 @@ export function databaseOn(engine: Engine, log: Logger): Database {
 
   async function commit<T>(
     work: (tx: Transaction) => Promise<T>,
-    triesLeft = DEADLOCK_TRIES,
+    triesLeft = RACE_TRIES,
   ): Promise<{ result: T; effects: Effect[] }> {
     const effects: Effect[] = [];
     try {
@@ -36,8 +36,8 @@ export function databaseOn(engine: Engine, log: Logger): Database {
       );
       return { result, effects };
     } catch (error) {
-      // PostgreSQL ends a deadlock by undoing one side whole, which can then simply run again.
-      if (isDeadlock(error) && triesLeft > 1) return commit(work, triesLeft - 1);
+      // The loser was undone whole, so it can simply run again and see what the winner stored.
+      if (isLostRace(error) && triesLeft > 1) return commit(work, triesLeft - 1);
       throw error;
     }
   }

@@ -44,6 +44,21 @@ test('a repeated send gives the first message: at once, after a restart, and onc
   expect(await conversationOf(ivan, id)).toMatchObject({ unreadCount: 1, lastMessage: { seq: 2 } });
 });
 
+test('one key sent to two conversations at once gives one message', async () => {
+  const { server, mei, meis } = await chatting();
+  // Ids are random, so it takes several to be sure that some pair is stored side by side.
+  for (const n of upTo(12)) {
+    const { conversationId } = await connect(mei, await server.member(`Weaver ${n}`));
+    const clientId = `key ${n}`;
+    const [first, twin] = await Promise.all([
+      meis.say('Once', clientId),
+      meis.emitWithAck('message:send', { conversationId, body: 'Once', clientId }),
+    ]);
+    expect(first).toMatchObject({ ok: true, message: { clientId } });
+    expect(twin).toEqual(first);
+  }
+});
+
 test('a reply is last whatever any clock says', async () => {
   const { server, mei, id, meis, ivans } = await chatting();
   await meis.say('Question');
