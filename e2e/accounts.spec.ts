@@ -101,3 +101,28 @@ test("a shared profile link survives the receiver's sign-up", async ({ server, o
   await onboard(page, { name: 'Mei Lin' });
   await expect(button(page, 'Connect: Иван Петров')).toBeVisible();
 });
+
+test('a link keeps its address while the app opens, so an early reload returns to it', async ({ server, openApp }) => {
+  const [mei, ivan] = [await server.member('Mei Lin'), await server.member('Иван Петров')];
+  for (const [path, words] of [
+    [`/member/${ivan.id}`, 'Иван Петров'],
+    ['/network', 'Suggestions'],
+  ]) {
+    const page = await openApp(mei, 'about:blank');
+    const addresses = new Set<string>();
+    page.on('framenavigated', (frame) => addresses.add(frame.url()));
+    await page.goto(path);
+    await expect(text(page, words).first()).toBeVisible();
+    expect([...addresses]).toEqual([server.url + path]);
+  }
+});
+
+test('an unreadable cache does not keep the member out, and is replaced', async ({ server, openApp }) => {
+  const mei = await server.member('Mei Lin');
+  const key = `account:${mei.id}:queries`;
+  const page = await openApp(mei, 'about:blank');
+  await page.addInitScript((key) => localStorage.setItem(key, '{"cut off'), key);
+  await page.goto('/');
+  await expect(tab(page, 'Home')).toBeVisible();
+  await expect.poll(() => page.evaluate((key) => localStorage.getItem(key), key)).toContain('clientState');
+});

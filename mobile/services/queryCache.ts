@@ -1,6 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type InfiniteData, MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  type PersistQueryClientOptions,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { showToast } from '@/stores/toast';
 import type { KeyValueStorage } from './accountStorage';
 import { describeFailure, failedWith } from './api/failure';
@@ -22,7 +27,7 @@ const MAX_STORED_CHARACTERS = 600_000;
 // The default is a timer, which puts a tap's result a frame later.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
-export function createQueryClient(): QueryClient {
+function createQueryClient(): QueryClient {
   return new QueryClient({
     mutationCache: new MutationCache({
       onError(error, _input, _rollback, mutation) {
@@ -70,7 +75,7 @@ async function serialize(client: PersistedClient): Promise<string> {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-export function persistenceIn(storage: KeyValueStorage): Omit<PersistQueryClientOptions, 'queryClient'> {
+function persistenceIn(storage: KeyValueStorage): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({ storage, key: 'queries', serialize }),
     maxAge: 90 * DAY,
@@ -84,4 +89,17 @@ export function persistenceIn(storage: KeyValueStorage): Omit<PersistQueryClient
         !failedWith(state.error, 'not_found'),
     },
   };
+}
+
+export interface AccountCache {
+  client: QueryClient;
+  /** Stores each change, until the returned function is called. */
+  keepSaved(): () => void;
+}
+
+export async function openAccountCache(storage: KeyValueStorage): Promise<AccountCache> {
+  const options = { queryClient: createQueryClient(), ...persistenceIn(storage) };
+  // An unreadable cache is discarded, and must not keep the member out.
+  await persistQueryClientRestore(options).catch(() => {});
+  return { client: options.queryClient, keepSaved: () => persistQueryClientSubscribe(options) };
 }

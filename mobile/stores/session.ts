@@ -2,6 +2,7 @@ import type { Account, Session } from '@textile/contract';
 import { Image } from 'expo-image';
 import { create } from 'zustand';
 import { type AccountStorage, openAccountStorage } from '@/services/accountStorage';
+import { type AccountCache, openAccountCache } from '@/services/queryCache';
 import { secretStorage } from '@/services/secretStorage';
 import { accountStores } from './accountStores';
 import { closeSheet } from './sheet';
@@ -12,6 +13,7 @@ interface SessionState {
   isRestored: boolean;
   session?: Session;
   storage?: AccountStorage;
+  cache?: AccountCache;
   /** Why there is no session, if there was one. */
   ended?: 'expired' | 'signed_out';
   /** The member asked to delete the account, and no answer came. */
@@ -20,15 +22,16 @@ interface SessionState {
 
 export const useSession = create<SessionState>(() => ({ isRestored: false }));
 
+/** Reads what the account stored before any screen is drawn: a navigator that mounts late loses the address. */
 async function open(session: Session): Promise<void> {
   const storage = openAccountStorage(session.user.id);
-  await Promise.all(accountStores.map((store) => store.open(storage)));
-  useSession.setState({ session, storage, ended: undefined });
+  const [cache] = await Promise.all([openAccountCache(storage), ...accountStores.map((store) => store.open(storage))]);
+  useSession.setState({ session, storage, cache, ended: undefined });
 }
 
 async function close(ended: SessionState['ended']): Promise<void> {
   useSession.getState().storage?.close();
-  useSession.setState({ session: undefined, storage: undefined, mayBeDeleted: false, ended });
+  useSession.setState({ session: undefined, storage: undefined, cache: undefined, mayBeDeleted: false, ended });
   for (const store of accountStores) store.close();
   closeSheet();
   await secretStorage.removeItem(SESSION_KEY);

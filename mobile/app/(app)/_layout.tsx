@@ -25,10 +25,10 @@ function TurnAway(): ReactNode {
 }
 
 export default function SignedInLayout(): ReactNode {
-  const { session, storage } = useSession();
-  if (!session?.onboarded || !storage) return <TurnAway />;
+  const { session, cache } = useSession();
+  if (!session?.onboarded || !cache) return <TurnAway />;
   return (
-    <AccountScope key={session.token} session={session} storage={storage}>
+    <AccountScope key={session.token} session={session} cache={cache}>
       <ChatScope>
         <StatusBar style="light" />
         <PlainStack />
