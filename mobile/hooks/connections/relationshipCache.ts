@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Relationship } from '@textile/contract';
+import { fetchAfresh } from '@/services/queryCache';
 
 /** The first part of the key of every query that a connection or a block can change. */
 const AFFECTED_BY_RELATIONSHIPS = ['network', 'member', 'conversations', 'posts', 'opportunities'];
@@ -23,9 +24,5 @@ export function showRelationship(client: QueryClient, memberId: string, relation
 }
 
 export function refreshAfterRelationshipChange(client: QueryClient): void {
-  for (const root of AFFECTED_BY_RELATIONSHIPS) {
-    const filter = { queryKey: [root] };
-    // Invalidating does not restart a query's first fetch, whose answer may be older than the change.
-    void client.cancelQueries({ ...filter, type: 'active' }).then(() => client.invalidateQueries(filter));
-  }
+  for (const root of AFFECTED_BY_RELATIONSHIPS) void fetchAfresh(client, [root]);
 }
