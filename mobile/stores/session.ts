@@ -38,6 +38,8 @@ async function close(ended: SessionState['ended']): Promise<void> {
 }
 
 export async function restoreSession(): Promise<void> {
+  // Android may rebuild the screens of a running app, whose account is open already.
+  if (useSession.getState().isRestored) return;
   try {
     const stored = await secretStorage.getItem(SESSION_KEY);
     if (stored) await open(JSON.parse(stored) as Session);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
-import { act, closeApp, openApp, press, screen, server, setConnected, type, waitFor } from './support';
+import { act, closeApp, openApp, press, rebuildScreens, screen, server, setConnected, type, waitFor } from './support';
 
 // The app subscribes once, when its first route loads.
 const appStateListeners = new Set<(state: string) => void>();
@@ -71,4 +71,21 @@ test('after a restart with no network the thread opens on its newest messages, w
   await press('Send');
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Half written');
+});
+
+test('chat stays live when Android rebuilds the screens of a running app', async () => {
+  const { mei, ivanSays } = await pair();
+  await ivanSays('Hello');
+  await openApp(mei, '/messages');
+  await screen.findByLabelText(/^Иван Петров,/);
+
+  rebuildScreens('/messages');
+  await ivanSays('Still there?');
+  await press(/^Иван Петров,.*Still there/);
+  await screen.findByText('New messages');
+  await type('Write a message', 'Olá');
+  await press('Send');
+  expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
+  await ivanSays('Good');
+  expect(await screen.findByText('Good')).toBeOnTheScreen();
 });

@@ -2,7 +2,9 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { fireEvent, getMockContext, render, renderRouter, screen } from 'expo-router/testing-library';
+import { createElement } from 'react';
 import { expireSession, useSession } from '@/stores/session';
 import { useToastStore } from '@/stores/toast';
 import { setConnected } from './fakes/netInfo';
@@ -11,6 +13,8 @@ import { keychain } from './fakes/secureStore';
 export { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 export { keychain, setConnected };
 export const PASSWORD = 'warp and weft';
+
+const ROUTES = path.join(__dirname, '../../app');
 
 let child: ChildProcess;
 let asked = 0;
@@ -84,8 +88,14 @@ export async function closeApp() {
 export async function openApp(member?, initialUrl = '/') {
   if (member)
     keychain.set('session', JSON.stringify({ ...(await server.send(member, 'GET', '/account')), token: member.token }));
-  renderRouter(path.join(__dirname, '../../app'), { initialUrl });
+  renderRouter(ROUTES, { initialUrl });
   jest.useRealTimers();
+}
+
+/** Like Android recreating the activity: every screen mounts anew, and memory stays. */
+export function rebuildScreens(location: string) {
+  screen.unmount();
+  render(createElement(ExpoRoot, { context: getMockContext(ROUTES), location }));
 }
 
 export async function press(label: string | RegExp) {
