@@ -2,7 +2,8 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import type { Account, Session } from '@textile/contract';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { SERVER_URL } from '@/constants/server';
-import { type AccountCache, fetchAfresh } from '@/services/queryCache';
+import { fetchAfresh } from '@/services/fetchAfresh';
+import type { AccountCache } from '@/services/queryCache';
 import { createSocketTransport } from '@/services/socket/socketTransport';
 import type { Transport } from '@/services/socket/transport';
 import { expireSession } from '@/stores/session';
@@ -47,7 +48,7 @@ export function AccountScope({ session, cache: { client, keepSaved }, children }
 
   useEffect(() => keepSaved(), [keepSaved]);
   // Events are not kept for an absent client, so whatever is on screen is fetched again on each connection.
-  useEffect(() => transport.on('connect', () => void fetchAfresh(client)), [client, transport]);
+  useEffect(() => transport.on('connect', () => fetchAfresh(client)), [client, transport]);
   useEffect(() => stayConnected(transport), [transport]);
 
   return (

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, MutationCache, notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { type InfiniteData, MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   type PersistQueryClientOptions,
@@ -46,13 +46,6 @@ function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-}
-
-/** Marks queries as out of date, and fetches those on screen again. With no key, all of them. */
-export async function fetchAfresh(client: QueryClient, queryKey?: QueryKey): Promise<void> {
-  // Invalidating does not restart a query's first fetch, whose answer may be older than the change.
-  await client.cancelQueries({ queryKey });
-  await client.invalidateQueries({ queryKey });
 }
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Relationship } from '@textile/contract';
-import { fetchAfresh } from '@/services/queryCache';
+import { fetchAfresh } from '@/services/fetchAfresh';
 
 /** The first part of the key of every query that a connection or a block can change. */
 const AFFECTED_BY_RELATIONSHIPS = ['network', 'member', 'conversations', 'posts', 'opportunities'];
@@ -24,5 +24,5 @@ export function showRelationship(client: QueryClient, memberId: string, relation
 }
 
 export function refreshAfterRelationshipChange(client: QueryClient): void {
-  for (const root of AFFECTED_BY_RELATIONSHIPS) void fetchAfresh(client, [root]);
+  for (const root of AFFECTED_BY_RELATIONSHIPS) fetchAfresh(client, [root]);
 }

@@ -1,7 +1,7 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 import type { Message } from '@textile/contract';
 import type { Transport } from '../socket/transport';
-import { conversationKey, LISTS_KEY, refresh, showLastMessage, UNREAD_TOTAL_KEY } from './conversationCache';
+import { conversationKey, LISTS_KEY, refresh, showLastMessage } from './conversationCache';
 import { createReader, type Reader } from './reader';
 import { createSender, type Sender } from './sender';
 import { createThreads, type ThreadData, threadKey, type Threads } from './threads';
@@ -12,6 +12,7 @@ import type { FetchMessages, OutboxStore } from './types';
 interface ChatOptions {
   userId: string;
   transport: Transport;
+  /** Its owner fetches it afresh on each connection, which is how threads catch up. */
   cache: QueryClient;
   outbox: OutboxStore;
   fetchMessages: FetchMessages;
@@ -60,10 +61,6 @@ export function createChatClient(options: ChatOptions): ChatClient {
         sender.start(),
         reader.start(),
         transport.on('message:new', receive),
-        transport.on('connect', () => {
-          refresh(cache, ['thread']);
-          for (const key of [['conversations'], UNREAD_TOTAL_KEY]) refresh(cache, key, 'fetching');
-        }),
         transport.on('conversation:gone', ({ conversationId }) => {
           forget(conversationId);
           for (const key of [LISTS_KEY, conversationKey(conversationId)]) refresh(cache, key);

@@ -7,6 +7,7 @@ import { createChatClient } from '../../../mobile/services/chat/chatClient';
 import { findListed, LISTS_KEY, UNREAD_TOTAL_KEY } from '../../../mobile/services/chat/conversationCache';
 import { messagesOf, threadKey } from '../../../mobile/services/chat/threads';
 import type { OutboxState } from '../../../mobile/services/chat/types';
+import { fetchAfresh } from '../../../mobile/services/fetchAfresh';
 import type { Transport } from '../../../mobile/services/socket/transport';
 import type { TestMember } from '../support';
 
@@ -54,7 +55,7 @@ export function phone<T extends Transport>(
   const stops = [
     chat.start(),
     // As the app does for every query.
-    transport.on('connect', () => void cache.invalidateQueries()),
+    transport.on('connect', () => fetchAfresh(cache)),
     ...observers.map((observer) => observer.subscribe(() => {})),
     transport.close,
   ];
